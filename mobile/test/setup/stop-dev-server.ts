@@ -1,0 +1,3 @@
+export default async function stopDevServer() {
+  await globalThis.stopDevServer();
+}
