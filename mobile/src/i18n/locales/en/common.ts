@@ -1,1 +1,21 @@
-export const common = {};
+export const common = {
+  appName: 'Yacht Delivery Driver',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  notNow: 'Not now',
+  retry: 'Retry',
+  openSettings: 'Open phone settings',
+  loading: 'Loading',
+  noSignal: 'No signal',
+  yesterday: 'Yesterday',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  berth: 'Berth',
+  tender: 'Tender',
+  tabs: {
+    deliveries: 'Deliveries',
+    stores: 'Stores',
+    settings: 'Settings',
+  },
+};

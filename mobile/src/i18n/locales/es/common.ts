@@ -1,1 +1,21 @@
-export const common = {};
+export const common = {
+  appName: 'Yacht Delivery Driver',
+  back: 'Atrás',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  notNow: 'Ahora no',
+  retry: 'Reintentar',
+  openSettings: 'Abrir los ajustes',
+  loading: 'Cargando',
+  noSignal: 'Sin cobertura',
+  yesterday: 'Ayer',
+  today: 'Hoy',
+  tomorrow: 'Mañana',
+  berth: 'Amarre',
+  tender: 'Auxiliar',
+  tabs: {
+    deliveries: 'Entregas',
+    stores: 'Tiendas',
+    settings: 'Ajustes',
+  },
+};

@@ -1,1 +1,21 @@
-export const common = {};
+export const common = {
+  appName: 'Yacht Delivery Driver',
+  back: 'Retour',
+  close: 'Fermer',
+  cancel: 'Annuler',
+  notNow: 'Plus tard',
+  retry: 'Réessayer',
+  openSettings: 'Ouvrir les réglages',
+  loading: 'Chargement',
+  noSignal: 'Pas de réseau',
+  yesterday: 'Hier',
+  today: 'Aujourd’hui',
+  tomorrow: 'Demain',
+  berth: 'Poste',
+  tender: 'Annexe',
+  tabs: {
+    deliveries: 'Livraisons',
+    stores: 'Boutiques',
+    settings: 'Réglages',
+  },
+};

@@ -1,1 +1,21 @@
-export const common = {};
+export const common = {
+  appName: 'Yacht Delivery Driver',
+  back: 'Indietro',
+  close: 'Chiudi',
+  cancel: 'Annulla',
+  notNow: 'Non ora',
+  retry: 'Riprova',
+  openSettings: 'Apri le impostazioni',
+  loading: 'Caricamento',
+  noSignal: 'Nessun segnale',
+  yesterday: 'Ieri',
+  today: 'Oggi',
+  tomorrow: 'Domani',
+  berth: 'Posto',
+  tender: 'Tender',
+  tabs: {
+    deliveries: 'Consegne',
+    stores: 'Negozi',
+    settings: 'Opzioni',
+  },
+};

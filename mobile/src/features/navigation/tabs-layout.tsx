@@ -1,0 +1,35 @@
+import { Tabs } from 'expo-router/js-tabs';
+import Package from 'lucide-react-native/icons/package';
+import Settings from 'lucide-react-native/icons/settings';
+import Store from 'lucide-react-native/icons/store';
+import { useTranslation } from 'react-i18next';
+import { TabBar } from './tab-bar.tsx';
+
+export function TabsLayout() {
+  const { t } = useTranslation();
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen
+        name="index"
+        options={{
+          title: t('tabs.deliveries'),
+          tabBarIcon: ({ color, size }) => <Package color={color} size={size} />,
+        }}
+      />
+      <Tabs.Screen
+        name="stores"
+        options={{
+          title: t('tabs.stores'),
+          tabBarIcon: ({ color, size }) => <Store color={color} size={size} />,
+        }}
+      />
+      <Tabs.Screen
+        name="settings"
+        options={{
+          title: t('tabs.settings'),
+          tabBarIcon: ({ color, size }) => <Settings color={color} size={size} />,
+        }}
+      />
+    </Tabs>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackButton, type BackButtonProps } from './back-button.tsx';
+import { Text } from './text.tsx';
+import { SPACING } from './tokens.ts';
+
+interface BackHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A StatusPill, an IconButton or a short caption. */
+  trailing?: ReactNode;
+  backKind?: BackButtonProps['kind'];
+  onBack?: () => void;
+}
+
+/** Pinned, so each text keeps to one line: the content must repeat whatever has to be read whole. */
+export function BackHeader({ title, subtitle, trailing, backKind, onBack }: BackHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <BackButton kind={backKind} onPress={onBack} />
+      <View style={styles.content}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="headline" numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" color="textMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  titles: { flexGrow: 1, flexBasis: 110, minWidth: 0 },
+});

@@ -1,0 +1,25 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon.tsx';
+import { Text } from './text.tsx';
+import { useAnnouncement } from './use-announcement.ts';
+
+/** The error of an input, shown beside it and announced. */
+export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
+  return (
+    <View accessible role="alert" style={styles.error}>
+      <View style={styles.icon}>
+        <Icon icon={CircleAlert} color="danger" size={16} />
+      </View>
+      <Text variant="secondary" color="danger">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: 6 },
+  icon: { paddingTop: 2 },
+});
