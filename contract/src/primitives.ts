@@ -19,6 +19,10 @@ export function createTextSchema(minLength: number, maxLength: number) {
 
 export const idSchema = z.uuid().toLowerCase();
 
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const emptySchema = z.object({});
+
 export const timestampSchema = z.iso.datetime({ offset: true });
 
 export const latitudeSchema = z.number().min(-90).max(90);
