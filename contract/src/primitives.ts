@@ -52,6 +52,11 @@ export const phoneSchema = z
   .overwrite(formatInternationalNumber)
   .min(1, { error: 'must be a phone number with its country code, such as +33 6 12 34 56 78' });
 
+/** Groups the digits of an E.164 number for display: "+33 6 12 34 56 78". */
+export function formatPhoneNumber(phone: string): string {
+  return parsePhoneNumber(phone)?.formatInternational() ?? phone;
+}
+
 export const LOCALES = ['en', 'fr', 'es', 'it'] as const;
 export const localeSchema = z.enum(LOCALES);
 export type Locale = z.infer<typeof localeSchema>;

@@ -1,1 +1,26 @@
-export const chat = {};
+export const chat = {
+  participants: 'Crew and {{storeName}}',
+  roles: { driver: 'Driver', crew: 'Crew', seller: 'Seller' },
+  you: 'You',
+  statuses: { sent: 'Sent', queued: 'Waiting to send', failed: 'Not sent' },
+  discard: 'Discard',
+  emptyTitle: 'No messages yet',
+  emptyMessage: 'The crew of {{yachtName}} and {{storeName}} both read what you write here.',
+  offline: 'Your messages will send when you’re back online.',
+  readOnlyTitle: 'This chat has closed',
+  readOnlyMessage: 'Chats close 48 hours after a delivery ends. You can still read this one.',
+  unsentDraft: 'You hadn’t sent this:',
+  message: 'Message',
+  send: 'Send',
+  length: '{{length, number}} / {{maxLength, number}}',
+  tooLong_one: 'Too long to send. Remove {{count, number}} character.',
+  tooLong_other: 'Too long to send. Remove {{count, number}} characters.',
+  invalidText: 'This contains a character that can’t be sent. Remove it, then try again.',
+  saveFailed: 'Not sent: this phone couldn’t save it. Free up some space, then try again.',
+  quickReplies: {
+    atGate: 'At the gate',
+    atBerth: 'I’m at the berth',
+    atLanding: 'I’m at the landing point',
+    needHelp: 'Need a hand, please',
+  },
+};

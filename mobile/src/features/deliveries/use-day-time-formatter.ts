@@ -1,0 +1,17 @@
+import type { TimeWindow } from '@yacht-delivery/contract';
+import { useFormatter } from '../../ui/formatter-context.tsx';
+import { useCurrentTimeMs } from '../runtime/use-current-time.ts';
+
+/** Formats a time or a window with its day, in a delivery's `timeZone`. */
+export function useDayTimeFormatter(timeZone: string) {
+  const { formatDay, formatTime, formatTimeWindow } = useFormatter();
+  const nowMs = useCurrentTimeMs();
+  return {
+    /** "Today, 09:48". */
+    formatDayTime: (timestamp: string) =>
+      `${formatDay(timestamp, nowMs, timeZone)}, ${formatTime(timestamp, timeZone)}`,
+    /** "Today, 09:30–10:30". */
+    formatDayWindow: ({ windowStart, windowEnd }: TimeWindow) =>
+      `${formatDay(windowStart, nowMs, timeZone)}, ${formatTimeWindow({ windowStart, windowEnd, timeZone })}`,
+  };
+}
