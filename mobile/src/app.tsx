@@ -3,6 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import { useEffect } from 'react';
 import { AppProviders } from './app-providers.tsx';
 import type { Device } from './device/views.ts';
+import { useStoreSelector } from './features/runtime/use-store.ts';
 import type { Runtime } from './sync/create-runtime.ts';
 import { FONT_ASSETS } from './ui/fonts.ts';
 
@@ -17,7 +18,10 @@ interface AppProps {
 
 export function App({ device, runtime, onReady }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const isReady = areFontsLoaded || fontError !== null;
+  const isSessionLoaded = useStoreSelector(runtime.session, ({ status }) => status !== 'loading');
+  const isReady = isSessionLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => void runtime.start(), [runtime]);
 
   useEffect(() => {
     if (isReady) onReady?.();

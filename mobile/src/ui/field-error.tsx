@@ -1,14 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { useAnnouncement } from './use-announcement.ts';
 
 /** The error of an input, shown beside it and announced. */
-export function FieldError({ message }: { message: string }) {
+export function FieldError({ message, style }: { message: string; style?: StyleProp<ViewStyle> }) {
   useAnnouncement(message);
   return (
-    <View accessible role="alert" style={styles.error}>
+    <View accessible role="alert" style={[styles.error, style]}>
       <View style={styles.icon}>
         <Icon icon={CircleAlert} color="danger" size={16} />
       </View>

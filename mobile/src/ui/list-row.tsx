@@ -14,6 +14,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** A StatusPill or a value. It moves below the title when both do not fit on one line. */
   trailing?: ReactNode;
+  /** A sentence on its own line, below the title and `trailing`. */
+  note?: string;
   hasChevron?: boolean;
   isDestructive?: boolean;
   onPress?: () => void;
@@ -26,6 +28,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  note,
   hasChevron = false,
   isDestructive = false,
   onPress,
@@ -47,6 +50,11 @@ export function ListRow({
           ) : null}
         </View>
         {trailing}
+        {note ? (
+          <Text variant="secondary" color="textMuted" style={styles.note}>
+            {note}
+          </Text>
+        ) : null}
       </View>
       {hasChevron && <Icon icon={ChevronRight} color="textMuted" size={18} />}
     </>
@@ -75,5 +83,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
+  note: { width: '100%' },
   titles: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,1 +1,40 @@
-export const auth = {};
+export const auth = {
+  headline: 'From the store\nto the berth',
+  intro: 'Sign in with your email. We’ll send you a six-digit code.',
+  email: 'Email',
+  emailPlaceholder: 'name@example.com',
+  invalidEmail: 'Enter a full email address, like name@example.com.',
+  sendCode: 'Send login code',
+  sendFailure: {
+    title: 'Can’t send login code, retry',
+    unreachable: 'Check your signal or Wi-Fi first.',
+    server: 'The problem is on our side. It usually clears in a minute.',
+  },
+  sendLimit: {
+    title: 'Too many codes requested',
+    message: 'Use the latest code we sent you, or try again in an hour.',
+    action: 'Enter my code',
+  },
+  expired: {
+    title: 'Sign in again',
+    message: 'Your session ended, or you signed in on another phone.',
+    unsent_one: '{{count, number}} unsent item is safe on this phone',
+    unsent_other: '{{count, number}} unsent items are safe on this phone',
+    signInAs: 'Sign in as {{email}} to finish sending.',
+  },
+  codeTitle: 'Check your email',
+  codeSentTo: 'Enter the six-digit code we sent to',
+  code: 'Login code',
+  codeHint: 'The code works for 10 minutes. Not there? Look in your spam folder.',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in {{seconds}} s',
+  resent: 'New code sent',
+  resentHint: 'We sent a new code. Use the one in the latest email.',
+  codeErrors: {
+    incomplete: 'Enter all six digits.',
+    invalid_code: 'That code isn’t right. Check the latest email and try again.',
+    code_expired: 'That code has expired. Send a new one.',
+    too_many_attempts: 'Too many wrong attempts. Send a new code. If that fails too, wait an hour.',
+  },
+};

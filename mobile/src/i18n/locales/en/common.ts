@@ -13,9 +13,34 @@ export const common = {
   tomorrow: 'Tomorrow',
   berth: 'Berth',
   tender: 'Tender',
+  requestErrors: {
+    unreachable: 'No connection. Check your signal or Wi-Fi, then try again.',
+    rateLimited: 'Too many tries in a short time. Wait a little, then try again.',
+    unexpected: 'That didn’t work. Try again in a moment.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen couldn’t be shown. Your proofs and messages are safe on this phone.',
+  },
+  storageUnavailable: {
+    title: 'Can’t open your saved work',
+    message:
+      'This phone’s storage didn’t respond. Nothing was deleted. Free some space if it’s full, then retry.',
+  },
+  notFound: {
+    title: 'This link leads nowhere',
+    message: 'It may be old or incomplete. Your deliveries are where you left them.',
+    action: 'Go to Deliveries',
+  },
   tabs: {
     deliveries: 'Deliveries',
     stores: 'Stores',
     settings: 'Settings',
+    storesLabel_zero: 'Stores',
+    storesLabel_one: 'Stores, {{count}} invite',
+    storesLabel_other: 'Stores, {{count}} invites',
+    settingsLabel_zero: 'Settings',
+    settingsLabel_one: 'Settings, {{count}} item not sent',
+    settingsLabel_other: 'Settings, {{count}} items not sent',
   },
 };

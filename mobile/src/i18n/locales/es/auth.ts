@@ -1,1 +1,40 @@
-export const auth = {};
+export const auth = {
+  headline: 'De la tienda\nal amarre',
+  intro: 'Inicia sesión con tu correo. Te enviaremos un código de seis dígitos.',
+  email: 'Correo electrónico',
+  emailPlaceholder: 'nombre@ejemplo.com',
+  invalidEmail: 'Escribe un correo completo, como nombre@ejemplo.com.',
+  sendCode: 'Enviar código',
+  sendFailure: {
+    title: 'No se pudo enviar el código, reinténtalo',
+    unreachable: 'Comprueba antes la cobertura o el wifi.',
+    server: 'El problema es nuestro. Espera un minuto.',
+  },
+  sendLimit: {
+    title: 'Demasiados códigos solicitados',
+    message: 'Usa el último código que te enviamos o reinténtalo en una hora.',
+    action: 'Introducir mi código',
+  },
+  expired: {
+    title: 'Vuelve a entrar',
+    message: 'Tu sesión ha caducado o has entrado desde otro teléfono.',
+    unsent_one: '{{count, number}} elemento sin enviar sigue en este teléfono',
+    unsent_other: '{{count, number}} elementos sin enviar siguen en este teléfono',
+    signInAs: 'Entra como {{email}} para completar el envío.',
+  },
+  codeTitle: 'Revisa tu correo',
+  codeSentTo: 'Introduce el código de seis dígitos enviado a',
+  code: 'Código de acceso',
+  codeHint: 'El código vale 10 minutos. ¿No llega? Mira en la carpeta de spam.',
+  signIn: 'Iniciar sesión',
+  resend: 'Enviar otro código',
+  resendIn: 'Otro código en {{seconds}} s',
+  resent: 'Nuevo código enviado',
+  resentHint: 'Te hemos enviado otro código. Usa el del último correo.',
+  codeErrors: {
+    incomplete: 'Introduce los seis dígitos.',
+    invalid_code: 'El código no es correcto. Revisa el último correo.',
+    code_expired: 'El código ha caducado. Pide otro.',
+    too_many_attempts: 'Demasiados intentos. Pide otro código. Si también falla, espera una hora.',
+  },
+};

@@ -1,1 +1,41 @@
-export const auth = {};
+export const auth = {
+  headline: 'De la boutique\njusqu’au quai',
+  intro: 'Connectez-vous avec votre e-mail. Vous recevrez un code à six chiffres.',
+  email: 'E-mail',
+  emailPlaceholder: 'nom@exemple.com',
+  invalidEmail: 'Saisissez une adresse complète, comme nom@exemple.com.',
+  sendCode: 'Recevoir le code',
+  sendFailure: {
+    title: 'Envoi du code impossible, réessayez',
+    unreachable: 'Vérifiez d’abord votre réseau ou votre Wi-Fi.',
+    server: 'Le problème vient de chez nous. Patientez une minute.',
+  },
+  sendLimit: {
+    title: 'Trop de codes demandés',
+    message: 'Utilisez le dernier code reçu ou réessayez dans une heure.',
+    action: 'Saisir mon code',
+  },
+  expired: {
+    title: 'Reconnectez-vous',
+    message: 'Votre session a expiré, ou vous avez utilisé un autre téléphone.',
+    unsent_one: '{{count, number}} élément non envoyé est conservé sur ce téléphone',
+    unsent_other: '{{count, number}} éléments non envoyés sont conservés sur ce téléphone',
+    signInAs: 'Connectez-vous avec {{email}} pour terminer l’envoi.',
+  },
+  codeTitle: 'Consultez vos e-mails',
+  codeSentTo: 'Saisissez le code à six chiffres envoyé à',
+  code: 'Code de connexion',
+  codeHint: 'Le code est valable 10 minutes. Rien reçu ? Regardez dans les spams.',
+  signIn: 'Se connecter',
+  resend: 'Recevoir un nouveau code',
+  resendIn: 'Nouveau code dans {{seconds}} s',
+  resent: 'Nouveau code envoyé',
+  resentHint: 'Nous avons envoyé un nouveau code. Utilisez celui du dernier e-mail.',
+  codeErrors: {
+    incomplete: 'Saisissez les six chiffres.',
+    invalid_code: 'Ce code est incorrect. Vérifiez le dernier e-mail reçu.',
+    code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
+    too_many_attempts:
+      'Trop d’essais incorrects. Demandez un nouveau code. S’il échoue aussi, attendez une heure.',
+  },
+};

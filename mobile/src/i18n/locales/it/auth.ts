@@ -1,1 +1,41 @@
-export const auth = {};
+export const auth = {
+  headline: 'Dal negozio\nalla banchina',
+  intro: 'Accedi con la tua email. Ti invieremo un codice di sei cifre.',
+  email: 'Email',
+  emailPlaceholder: 'nome@esempio.com',
+  invalidEmail: 'Inserisci un indirizzo completo, come nome@esempio.com.',
+  sendCode: 'Invia il codice',
+  sendFailure: {
+    title: 'Impossibile inviare il codice, riprova',
+    unreachable: 'Controlla prima il segnale o il Wi-Fi.',
+    server: 'Il problema è nostro. Attendi un minuto.',
+  },
+  sendLimit: {
+    title: 'Troppi codici richiesti',
+    message: 'Usa l’ultimo codice ricevuto o riprova tra un’ora.',
+    action: 'Inserisci il codice',
+  },
+  expired: {
+    title: 'Accedi di nuovo',
+    message: 'La sessione è scaduta o hai eseguito l’accesso da un altro telefono.',
+    unsent_one: '{{count, number}} elemento non inviato è al sicuro sul telefono',
+    unsent_other: '{{count, number}} elementi non inviati sono al sicuro sul telefono',
+    signInAs: 'Accedi come {{email}} per completare l’invio.',
+  },
+  codeTitle: 'Controlla la posta',
+  codeSentTo: 'Inserisci il codice di sei cifre inviato a',
+  code: 'Codice di accesso',
+  codeHint: 'Il codice vale 10 minuti. Non arriva? Controlla lo spam.',
+  signIn: 'Accedi',
+  resend: 'Invia un nuovo codice',
+  resendIn: 'Nuovo codice tra {{seconds}} s',
+  resent: 'Nuovo codice inviato',
+  resentHint: 'Abbiamo inviato un nuovo codice. Usa quello dell’ultima email.',
+  codeErrors: {
+    incomplete: 'Inserisci tutte e sei le cifre.',
+    invalid_code: 'Il codice non è corretto. Controlla l’ultima email.',
+    code_expired: 'Il codice è scaduto. Richiedine uno nuovo.',
+    too_many_attempts:
+      'Troppi tentativi errati. Richiedi un nuovo codice. Se non funziona, attendi un’ora.',
+  },
+};

@@ -13,9 +13,34 @@ export const common = {
   tomorrow: 'Domani',
   berth: 'Posto',
   tender: 'Tender',
+  requestErrors: {
+    unreachable: 'Nessuna connessione. Controlla il segnale o il Wi-Fi e riprova.',
+    rateLimited: 'Troppi tentativi in poco tempo. Attendi un po’ e riprova.',
+    unexpected: 'Non ha funzionato. Riprova tra poco.',
+  },
+  crash: {
+    title: 'Qualcosa è andato storto',
+    message: 'Impossibile mostrare questa schermata. Prove e messaggi sono al sicuro sul telefono.',
+  },
+  storageUnavailable: {
+    title: 'Impossibile aprire i dati salvati',
+    message:
+      'La memoria del telefono non risponde. Nulla è stato eliminato. Libera spazio se è piena e riprova.',
+  },
+  notFound: {
+    title: 'Questo link non porta a nulla',
+    message: 'Potrebbe essere vecchio o incompleto. Le tue consegne sono sempre lì.',
+    action: 'Vai alle consegne',
+  },
   tabs: {
     deliveries: 'Consegne',
     stores: 'Negozi',
-    settings: 'Opzioni',
+    settings: 'Impostazioni',
+    storesLabel_zero: 'Negozi',
+    storesLabel_one: 'Negozi, {{count}} invito',
+    storesLabel_other: 'Negozi, {{count}} inviti',
+    settingsLabel_zero: 'Impostazioni',
+    settingsLabel_one: 'Impostazioni, {{count}} elemento non inviato',
+    settingsLabel_other: 'Impostazioni, {{count}} elementi non inviati',
   },
 };

@@ -1,1 +1,111 @@
-export const settings = {};
+export const settings = {
+  title: 'Impostazioni',
+  outbox: {
+    allSent: 'Tutto inviato',
+    nothingWaiting: 'Niente in attesa sul telefono',
+    waiting_one: '{{count, number}} elemento da inviare',
+    waiting_other: '{{count, number}} elementi da inviare',
+    proof_one: '{{count, number}} prova',
+    proof_other: '{{count, number}} prove',
+    message_one: '{{count, number}} messaggio',
+    message_other: '{{count, number}} messaggi',
+    stateChange_one: '{{count, number}} aggiornamento',
+    stateChange_other: '{{count, number}} aggiornamenti',
+    ping_one: '{{count, number}} posizione',
+    ping_other: '{{count, number}} posizioni',
+    unreadable_one: '{{count, number}} elemento illeggibile',
+    unreadable_other: '{{count, number}} elementi illeggibili',
+    sendNow: 'Invia ora',
+    stillWaiting: 'Invio non riuscito. È tutto al sicuro sul telefono e partirà da solo.',
+  },
+  failed: {
+    proof: 'Prova non inviata',
+    message: 'Messaggio non inviato',
+    discard: 'Elimina',
+    discardProofTitle: 'Eliminare questa prova?',
+    discardProofMessage:
+      'Questo telefono ha l’unica copia di ciò che non è stato inviato. Non si potrà recuperare.',
+    discardProof: 'Elimina prova',
+    reasons: {
+      chatClosed: 'Questa chat è chiusa.',
+      otherProof: 'Questa consegna ha già un’altra prova. Avvisa il venditore.',
+      noAccess: 'Non hai più accesso a questa consegna.',
+      badPhoto: 'Impossibile leggere la foto. Avvisa il venditore.',
+      other: 'Non è stato accettato. Resta salvato sul telefono.',
+    },
+  },
+  permissions: {
+    location: 'Posizione',
+    notifications: 'Notifiche',
+    camera: 'Fotocamera',
+    status: {
+      on: 'Attivo',
+      always: 'Sempre',
+      whileUsing: 'Solo in uso',
+      approximate: 'Approssimativa',
+      notAsked: 'Da impostare',
+      off: 'Attiva',
+    },
+    hints: {
+      whileUsing:
+        'L’equipaggio vedrà interruzioni. Scegli «Sempre» per condividere durante la navigazione.',
+      approximate: 'Attiva la posizione esatta, altrimenti l’equipaggio non ti vede.',
+      serviceOff: 'La localizzazione è disattivata su questo telefono.',
+    },
+    locationSheet: {
+      title: 'Posizione durante i viaggi',
+      message:
+        'Questa app raccoglie la tua posizione perché equipaggio e venditore seguano il viaggio, anche quando è chiusa o non in uso. La condivisione inizia alla partenza e termina alla consegna.',
+      confirm: 'Continua',
+    },
+  },
+  language: {
+    title: 'Lingua',
+    followPhone: 'Come il telefono',
+  },
+  profile: {
+    title: 'Il tuo profilo',
+    prompt: 'Nome, telefono e targa',
+    visibility:
+      'Equipaggi e venditori vedono questi dati e il tuo pass li mostra alla sicurezza del porto. L’equipaggio non vede mai la tua email.',
+    displayName: 'Nome',
+    phone: 'Telefono',
+    phoneHint: 'Con il prefisso, come +39 312 345 6789.',
+    numberPlate: 'Targa',
+    save: 'Salva',
+    saved: 'Profilo salvato',
+    saveFailed: 'Profilo non salvato',
+    errors: {
+      tooLong: 'Usa al massimo {{maxLength}} caratteri.',
+      invalidText: 'Contiene un carattere non salvabile. Scrivilo di nuovo.',
+      invalidPhone: 'Inserisci il numero completo di prefisso, come +39 312 345 6789.',
+    },
+    discardTitle: 'Annullare le modifiche?',
+    discard: 'Annulla le modifiche',
+    keepEditing: 'Continua a modificare',
+  },
+  unsentGuard: {
+    title: 'C’è del lavoro non inviato',
+    signOut: 'Uscendo verrà cancellato per sempre dal telefono. Prima invialo.',
+    deleteAccount: 'Eliminando l’account verrà cancellato per sempre. Prima invialo.',
+    erase: 'Continua senza inviare',
+    lossTitle: 'Questo andrà perso',
+  },
+  signOut: {
+    action: 'Esci',
+    title: 'Vuoi uscire?',
+    message: 'Consegne e chat vengono rimosse dal telefono fino al prossimo accesso.',
+    confirm: 'Esci',
+    confirmLoss: 'Cancella ed esci',
+    trip: 'Il viaggio verso {{yachtName}} sarà messo in pausa',
+  },
+  deleteAccount: {
+    action: 'Elimina account',
+    title: 'Eliminare l’account?',
+    message:
+      'Le consegne aperte vengono annullate, lasci tutti i negozi e profilo e posizioni vengono eliminati. I venditori conservano prove e chat. L’operazione è irreversibile.',
+    confirm: 'Elimina il mio account',
+    confirmLoss: 'Cancella ed elimina l’account',
+    trip: 'Il viaggio verso {{yachtName}} terminerà',
+  },
+};

@@ -1,1 +1,66 @@
-export const stores = {};
+export const stores = {
+  title: 'Negozi',
+  empty: 'Ancora nessun negozio – chiedi un invito a un venditore o invia una richiesta.',
+  inviteAddress: 'I venditori possono invitarti a',
+  offline: 'Serve una connessione per accettare, unirsi o lasciare un negozio.',
+  loadFailed: {
+    title: 'Impossibile caricare i negozi',
+    message: 'Controlla il segnale o il Wi-Fi e riprova.',
+  },
+  sections: {
+    invites: 'Inviti',
+    active: 'I tuoi negozi',
+    requests: 'Richieste',
+  },
+  status: {
+    active: 'Attivo',
+    pending: 'In attesa',
+    declined: 'Rifiutata',
+  },
+  invited: 'Ti invita · {{day}}',
+  sent: 'Inviata · {{day}}',
+  answered: 'Risposta · {{day}}',
+  openDeliveries_zero: 'Niente da consegnare',
+  openDeliveries_one: '{{count}} consegna da fare',
+  openDeliveries_other: '{{count}} consegne da fare',
+  accept: 'Accetta',
+  decline: 'Rifiuta',
+  acceptLabel: 'Accetta {{storeName}}',
+  declineLabel: 'Rifiuta {{storeName}}',
+  joined: 'Ora consegni per {{storeName}}',
+  declined: 'Invito rifiutato',
+  changedElsewhere: 'Nel frattempo il venditore lo ha modificato.',
+  request: {
+    title: 'Chiedi di unirti',
+    message: 'Il venditore vedrà la tua email e il tuo profilo e potrà assegnarti consegne.',
+    field: 'Codice negozio o email del venditore',
+    hint: 'Il codice negozio ha 8 lettere e cifre.',
+    submit: 'Invia richiesta',
+    sent: 'Richiesta inviata a {{storeName}}',
+    errors: {
+      invalidCode:
+        'Inserisci l’email del venditore o un codice di 8 lettere e cifre. Non contiene mai 0, O, 1 o I.',
+      invalidEmail: 'Inserisci un indirizzo completo, come negozio@esempio.com.',
+      store_not_found: 'Nessun negozio ha questo codice o email. Verifica con il venditore.',
+      already_requested: 'Richiesta già inviata',
+      already_linked: 'Già collegato',
+    },
+  },
+  remove: {
+    active: {
+      title: 'Lasciare {{storeName}}?',
+      message: 'Le sue consegne spariranno dall’elenco. Un viaggio avviato resta fino alla fine.',
+      confirm: 'Lascia il negozio',
+    },
+    pending: {
+      title: 'Ritirare la richiesta?',
+      message: '{{storeName}} non ha ancora risposto. Potrai chiederlo di nuovo.',
+      confirm: 'Ritira richiesta',
+    },
+  },
+  declinedRequest: {
+    title: '{{storeName}} ha rifiutato',
+    message: 'Puoi inviare una nuova richiesta con il suo codice o la sua email.',
+    confirm: 'Richiedi di nuovo',
+  },
+};

@@ -1,0 +1,11 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
+import { useDevice } from '../runtime/runtime-context.tsx';
+import { ErrorScreen } from './error-screen.tsx';
+
+/** Replaces the screens only. Tracking and the outbox run outside React, so they continue. */
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  const { reportError } = useDevice();
+  useEffect(() => reportError(error), [error, reportError]);
+  return <ErrorScreen cause="crash" onRetry={retry} />;
+}

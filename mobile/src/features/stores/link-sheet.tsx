@@ -1,0 +1,50 @@
+import type { SellerLink } from '@yacht-delivery/contract';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Store from 'lucide-react-native/icons/store';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
+import { FieldError } from '../../ui/field-error.tsx';
+import { useLinkUpdate } from './use-link-update.ts';
+
+interface LinkSheetProps {
+  link: SellerLink;
+  onRequestAgain: () => void;
+  onClose: () => void;
+}
+
+/** The one thing that a listed link allows: leave the store, withdraw the request or ask again. */
+export function LinkSheet({ link, onRequestAgain, onClose }: LinkSheetProps) {
+  const { t } = useTranslation(['stores', 'common']);
+  const { updateLink, pendingStatus, error } = useLinkUpdate(link.id);
+  const { storeName, status } = link;
+
+  if (status === 'removed') return null;
+  if (status === 'declined') {
+    return (
+      <ConfirmSheet
+        icon={Store}
+        title={t('declinedRequest.title', { storeName })}
+        message={t('declinedRequest.message')}
+        confirmLabel={t('declinedRequest.confirm')}
+        cancelLabel={t('common:notNow')}
+        onConfirm={onRequestAgain}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <ConfirmSheet
+      icon={status === 'active' ? DoorOpen : Undo2}
+      title={t(`remove.${status}.title`, { storeName })}
+      message={t(`remove.${status}.message`, { storeName })}
+      confirmLabel={t(`remove.${status}.confirm`)}
+      isDestructive
+      isBusy={pendingStatus !== null}
+      onConfirm={() => updateLink('removed', onClose)}
+      onClose={onClose}
+    >
+      {error && <FieldError message={error} />}
+    </ConfirmSheet>
+  );
+}

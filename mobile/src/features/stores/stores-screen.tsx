@@ -1,0 +1,96 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { LargeTitle } from '../../ui/large-title.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { SkeletonList } from '../../ui/skeleton.tsx';
+import { usePendingAction } from '../../ui/use-pending-action.ts';
+import { useRefreshControl } from '../../ui/use-refresh-control.tsx';
+import { useAccount } from '../runtime/use-account.ts';
+import { useIsOnline } from '../runtime/use-is-online.ts';
+import { useStore } from '../runtime/use-store.ts';
+import { LinkSections } from './link-sections.tsx';
+import { LinkSheet } from './link-sheet.tsx';
+import { RequestForm } from './request-form.tsx';
+
+export function StoresScreen() {
+  const { t } = useTranslation(['stores', 'common']);
+  const account = useAccount();
+  const links = useStore(account.links);
+  const loadStatus = useStore(account.loadStatus);
+  const isOnline = useIsOnline();
+  const refreshControl = useRefreshControl(account.refresh);
+  const [isRequestOpen, setIsRequestOpen] = useState(false);
+  const [selectedLinkId, setSelectedLinkId] = useState<string | null>(null);
+  const selectedLink = links?.find(({ id }) => id === selectedLinkId);
+
+  function openRequestForm() {
+    setSelectedLinkId(null);
+    setIsRequestOpen(true);
+  }
+
+  return (
+    <Screen
+      refreshControl={refreshControl}
+      footerVariant="plain"
+      footer={links && <Button label={t('request.title')} icon={Plus} onPress={openRequestForm} />}
+    >
+      <LargeTitle title={t('title')} />
+      {links && !isOnline && (
+        <Banner
+          tone="warning"
+          icon={CloudOff}
+          title={t('common:noSignal')}
+          message={t('offline')}
+        />
+      )}
+      {links && <LinkSections links={links} onSelect={setSelectedLinkId} />}
+      {loadStatus === 'loading' && <SkeletonList rowCount={3} />}
+      {loadStatus === 'failed' && <LoadFailure />}
+      {selectedLink && (
+        <LinkSheet
+          key={selectedLink.id}
+          link={selectedLink}
+          onRequestAgain={openRequestForm}
+          onClose={() => setSelectedLinkId(null)}
+        />
+      )}
+      <Sheet
+        isOpen={isRequestOpen}
+        title={t('request.title')}
+        message={t('request.message')}
+        onClose={() => setIsRequestOpen(false)}
+      >
+        <RequestForm onSent={() => setIsRequestOpen(false)} />
+      </Sheet>
+    </Screen>
+  );
+}
+
+function LoadFailure() {
+  const { t } = useTranslation(['stores', 'common']);
+  const { refresh } = useAccount();
+  const [isRetrying, runAction] = usePendingAction();
+  return (
+    <EmptyState
+      icon={CloudOff}
+      tone="warning"
+      title={t('loadFailed.title')}
+      message={t('loadFailed.message')}
+    >
+      <Button
+        label={t('common:retry')}
+        icon={RefreshCw}
+        size="compact"
+        isBusy={isRetrying}
+        onPress={() => runAction(refresh)}
+      />
+    </EmptyState>
+  );
+}
