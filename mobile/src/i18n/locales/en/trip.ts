@@ -1,1 +1,172 @@
-export const trip = {};
+export const trip = {
+  sharing: {
+    sharing: 'Sharing location',
+    foreground_only: 'Sharing location',
+    waiting_for_gps: 'Waiting for GPS',
+    offline: 'Offline, saving position',
+    approximate: 'Precise location off',
+    services_disabled: 'Location not shared',
+    denied: 'Location not shared',
+    untracked: 'Location not shared',
+    stopped: 'Sharing stopped',
+  },
+  lastSync: 'Last sync {{time}}',
+  notSynced: 'Not synced yet',
+  notices: {
+    denied: {
+      title: 'The crew can’t see you coming',
+      message: 'Allow location, or carry on without it.',
+      action: 'Allow location',
+    },
+    services_disabled: {
+      title: 'Location is switched off',
+      message: 'Switch it on so the crew can see you coming.',
+    },
+    approximate: {
+      title: 'The crew can’t see you coming',
+      message: 'Turn on precise location for this app.',
+    },
+    foreground_only: {
+      title: 'The crew will see gaps',
+      message: 'Keep this app open while you drive.',
+    },
+    untracked: {
+      title: 'This phone isn’t sharing the trip',
+      message: 'It began on another phone, or before you signed in.',
+      action: 'Resume on this phone',
+    },
+    longTrip: {
+      title: 'Still on your way?',
+      message: 'This trip started at {{time}}. If it’s over, hand over or pause it.',
+    },
+    tender: {
+      title: 'Meet the tender at the landing point',
+    },
+  },
+  map: {
+    gate: 'Gate',
+    you: 'You',
+    recenter: 'Recentre map',
+    noPosition: 'No position yet',
+    unavailable: {
+      offline: 'No map without signal',
+      timeout: 'The map didn’t load',
+      unsupported: 'No map on this phone',
+    },
+  },
+  directions: {
+    north: { short: 'N', long: 'north' },
+    northEast: { short: 'NE', long: 'north-east' },
+    east: { short: 'E', long: 'east' },
+    southEast: { short: 'SE', long: 'south-east' },
+    south: { short: 'S', long: 'south' },
+    southWest: { short: 'SW', long: 'south-west' },
+    west: { short: 'W', long: 'west' },
+    northWest: { short: 'NW', long: 'north-west' },
+  },
+  distance: {
+    berth: '{{direction}} to berth',
+    tender: '{{direction}} to tender',
+  },
+  panel: {
+    collapse: 'Show more map',
+    expand: 'Show trip actions',
+    dueBy: 'Due by {{time}}',
+    wasDue: 'Was due {{time}}',
+    arrived: 'Arrived {{time}}',
+    details: 'Order and details',
+  },
+  actions: {
+    chat: 'Chat',
+    chatUnread: 'Chat, unread: {{unreadCount}}',
+    navigate: 'Navigate',
+    gateCard: 'Gate card',
+    sendEta: 'Send ETA',
+    eta: 'ETA {{time}}',
+    call: 'Call',
+    handOver: 'Hand over',
+    pause: 'Pause trip',
+    reportFailure: 'Couldn’t deliver',
+  },
+  cancelled: {
+    title: 'Delivery cancelled',
+    message: '{{storeName}} cancelled this order. Your location is no longer shared.',
+    leave: 'Back to deliveries',
+    recordProof: 'I already handed it over',
+  },
+  navigate: {
+    title: 'Choose a map app',
+    berth: 'Navigate to berth {{berth}}',
+    tender: 'Navigate to tender landing {{berth}}',
+    gate: 'Navigate to gate',
+    gateHint: 'The way in by road',
+    gateWithApp: 'Navigate to gate with {{appName}}',
+    failed: 'That app didn’t open. Try the other one, or head for {{coordinates}}.',
+  },
+  disclosure: {
+    title: 'Let the crew see you coming',
+    message:
+      'This app collects your location to show your progress during a trip, even when the app is closed or not in use.',
+    audience: 'Only this delivery’s crew and seller see it.',
+    duration: 'It stops when you hand over or pause.',
+    instruction: {
+      ios: 'Next, choose “Change to Always Allow”.',
+      android: 'Next, choose “Allow all the time”.',
+    },
+    accept: 'Continue',
+  },
+  whileUsing: {
+    title: 'The crew will see gaps',
+    message:
+      'Location is allowed only while you use this app, so your position may stop updating when you lock the phone or open a map app.',
+    start: 'Start trip',
+  },
+  secondTrip: {
+    title: 'You’re already on a trip',
+    message:
+      'Finish or pause it before you head to {{next}}. Pausing stops sharing your location with {{current}}.',
+    since: 'On my way since {{time}}',
+    finish: 'Finish current trip',
+    pause: 'Pause it and start this one',
+  },
+  pause: {
+    title: 'Pause this trip?',
+    message:
+      'Your location stops being shared with {{yachtName}}. You can start again at any time.',
+    cancel: 'Keep going',
+  },
+  eta: {
+    title: 'When will you arrive?',
+    message: 'One tap tells the crew and the seller.',
+    offlineMessage: 'No signal. The crew and the seller get it when you’re back online.',
+    unit: 'min',
+    option: 'In {{minutes}} minutes',
+  },
+  failure: {
+    title: 'What went wrong?',
+    message: 'The crew and the seller see your reason. Sharing stops, and you can try again later.',
+    reasons: {
+      recipient_absent: 'Nobody aboard',
+      yacht_absent: 'Yacht not at the berth',
+      access_denied: 'Access refused',
+      goods_refused: 'Goods refused',
+      other: 'Other',
+    },
+    note: 'Note',
+    optionalNote: 'Note (optional)',
+    submit: 'End trip',
+    errors: {
+      reasonMissing: 'Choose a reason.',
+      empty: 'Write a few words on what happened.',
+      tooLong: 'This note has {{length}} characters. Shorten it to {{maxLength}}.',
+      invalid: 'This note has a character that can’t be saved. Type it again.',
+    },
+  },
+  saveFailed: {
+    start: 'The trip didn’t start',
+    pause: 'The trip is still running',
+    eta: 'Your ETA wasn’t sent',
+    message: 'This phone couldn’t save the change. Free up some storage, then try again.',
+    dismiss: 'OK',
+  },
+};

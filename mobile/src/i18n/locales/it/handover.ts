@@ -1,1 +1,114 @@
-export const handover = {};
+export const handover = {
+  title: 'Consegna',
+  stepCount: '{{stepNumber}} di {{stepCount}}',
+  photo: {
+    title: 'Fotografa la merce',
+    hint: 'Non inquadrare gli ospiti.',
+    reviewTitle: 'Controlla la foto',
+    reviewHint: 'Merce ben visibile, nessun ospite.',
+    image: 'Foto della merce',
+    take: 'Scatta foto',
+    retake: 'Rifai',
+    use: 'Usa foto',
+    torchOn: 'Accendi la torcia',
+    torchOff: 'Spegni la torcia',
+    saveFailed: {
+      title: 'La foto non è stata salvata',
+      message: 'Scattala di nuovo. Se non riesce, libera spazio.',
+    },
+    missing: {
+      title: 'La foto non è più su questo telefono',
+      message: 'Scattala di nuovo. Nome e firma sono salvi.',
+    },
+  },
+  camera: {
+    denied: {
+      title: 'Consenti la fotocamera',
+      message:
+        'La foto della merce fa parte della prova di consegna. L’app non usa la fotocamera per altro.',
+      action: 'Consenti fotocamera',
+    },
+    failed: {
+      title: 'La fotocamera non si è avviata',
+      message: 'Chiudi le altre app che la usano e riprova.',
+    },
+  },
+  name: {
+    title: 'Chi riceve la merce?',
+    hint: 'Controllate insieme la merce prima della firma.',
+    label: 'Nome del destinatario',
+    suggestion: 'Preso dall’ordine. Cambialo se firma un’altra persona.',
+    continue: 'Continua',
+    errors: {
+      empty: 'Scrivi il nome di chi firma.',
+      tooLong: 'Questo nome ha {{length}} caratteri. Riducilo a {{maxLength}}.',
+      invalid: 'Questo nome ha un carattere che non si può salvare. Riscrivilo.',
+    },
+  },
+  lines: {
+    asOrdered_one: '{{formattedCount}} articolo come ordinato',
+    asOrdered_many: '{{formattedCount}} articoli come ordinati',
+    asOrdered_other: '{{formattedCount}} articoli come ordinati',
+    noneAsOrdered: 'Non come ordinato',
+    change: 'Modifica',
+    changeLabel: 'Modifica gli articoli consegnati',
+    title: 'Qualcosa non torna?',
+    hint: 'Tocca un articolo mancante, danneggiato o rifiutato.',
+    signedHint: 'Una modifica cancella la firma, quindi si dovrà firmare di nuovo.',
+    search: 'Cerca articoli',
+    noMatch: 'Nessun articolo trovato. Controlla l’ortografia.',
+    quantity: '{{delivered}} su {{ordered}}',
+    done: 'Fatto',
+  },
+  line: {
+    ordered: 'Ordinato: {{quantity}}',
+    quantity: 'Quantità consegnata',
+    decrease: 'Uno in meno',
+    increase: 'Uno in più',
+    reason: 'Motivo',
+    reasons: {
+      missing: 'Mancante',
+      damaged: 'Danneggiato',
+      refused: 'Rifiutato',
+    },
+    save: 'Salva',
+    reset: 'Consegnato come ordinato',
+    errors: {
+      quantity: 'Scrivi un numero intero da 0 a {{maxQuantity}}.',
+      reason: 'Scegli un motivo.',
+    },
+  },
+  signature: {
+    title: 'Firma per {{yachtName}}',
+    order: '{{storeName}} · Ordine {{orderRef}}',
+    pad: 'Riquadro della firma',
+    padHint: 'Passa il telefono al destinatario per firmare con il dito.',
+    image: 'Firma',
+    placeholder: 'Firma qui',
+    clear: 'Cancella',
+    confirm: 'Conferma',
+    errors: {
+      blank: 'Fai firmare il destinatario prima di confermare.',
+      tooShort: 'È troppo corta. Chiedi una firma completa.',
+      full: 'Il riquadro è pieno. Conferma, o cancella e firma di nuovo.',
+    },
+  },
+  saveFailed: {
+    title: 'La prova non è stata salvata',
+    message: 'Foto e firma sono ancora qui. Libera spazio su questo telefono e riprova.',
+  },
+  discard: {
+    title: 'Uscire senza confermare?',
+    message: 'Non è stato inviato nulla. Conserva quanto registrato per finire dopo, o eliminalo.',
+    keep: 'Conserva per dopo',
+    discard: 'Elimina',
+    failed: 'Questo telefono non ha potuto eliminare la bozza. Riprova.',
+  },
+  cancelled: {
+    title: 'La merce è già stata consegnata?',
+    message:
+      '{{storeName}} ha annullato questa consegna e la tua posizione non è più condivisa. Se l’equipaggio ha la merce, la tua prova vale comunque.',
+    keep: 'Sì, completa la prova',
+    discard: 'No, eliminala',
+  },
+};
