@@ -1,0 +1,51 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { toTimestamp } from '../time.ts';
+import type { Tables } from './tables.ts';
+
+export type Database = Kysely<Tables>;
+
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
+
+const MAX_POOL_SIZE = 16;
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toTimestamp);
+
+/** Rejects with a message that names DATABASE_URL when the first connection fails. */
+export async function createPool(connectionString: string, logger: Logger): Promise<pg.Pool> {
+  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, connectionString, types, max: MAX_POOL_SIZE });
+  const logError = (error: Error) => logger.warn({ err: error }, 'Lost a PostgreSQL connection');
+  // An 'error' event without a listener ends the process. The pool's covers only idle clients.
+  pool.on('error', logError);
+  pool.on('acquire', (client) => client.on('error', logError));
+  pool.on('release', (_error, client) => client.off('error', logError));
+  try {
+    await pool.query('select 1');
+    return pool;
+  } catch (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`, {
+      cause: error,
+    });
+  }
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+// SQLSTATE classes: connection, transaction rollback, insufficient resources, operator intervention.
+const TRANSIENT_CODE = /^(08|40|53|57)[0-9A-Z]{3}$|^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+// pg raises these without a code.
+const TRANSIENT_MESSAGE = /^(Connection terminated|Client has encountered a conn|timeout exceeded)/;
+
+export function isTransientDatabaseError(error: { code?: string; message: string }): boolean {
+  return TRANSIENT_CODE.test(error.code ?? '') || TRANSIENT_MESSAGE.test(error.message);
+}

@@ -1,0 +1,27 @@
+import type { TransactionContext } from '../database/transaction.ts';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../time.ts';
+
+const PING_RETENTION_MS = 30 * DAY_MS;
+// An expired code is kept this long, so that entering it gives code_expired and not invalid_code.
+const EXPIRED_CODE_RETENTION_MS = HOUR_MS;
+
+export async function deleteExpiredRows({ transaction, now }: TransactionContext): Promise<void> {
+  // Pings come first, so that the rows that sign-in needs are not locked during the long statement.
+  await transaction
+    .deleteFrom('locationPings')
+    .where('recordedAt', '<', addMilliseconds(now, -PING_RETENTION_MS))
+    .execute();
+  await transaction
+    .deleteFrom('loginCodes')
+    .where('expiresAt', '<=', addMilliseconds(now, -EXPIRED_CODE_RETENTION_MS))
+    .execute();
+  await transaction.deleteFrom('rateLimitCounters').where('expiresAt', '<=', now).execute();
+  await transaction
+    .with('expiredSessions', (query) =>
+      query.deleteFrom('sessions').where('expiresAt', '<=', now).returning('driverId'),
+    )
+    .updateTable('drivers')
+    .set({ pushToken: null, pushPlatform: null })
+    .where('id', 'in', (eb) => eb.selectFrom('expiredSessions').select('driverId'))
+    .execute();
+}

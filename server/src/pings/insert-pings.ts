@@ -1,0 +1,96 @@
+import {
+  DURATIONS,
+  type DeliveryState,
+  type LocationPing,
+  type PingUpload,
+} from '@yacht-delivery/contract';
+import type { Pool } from 'pg';
+import { createUnauthenticatedError } from '../auth/authorize.ts';
+import type { PrincipalOf } from '../auth/principal.ts';
+import { createNotFoundError } from '../http/http-error.ts';
+
+/**
+ * Checks the session and access, then inserts the pings that lie inside a trip, in one round trip.
+ * The row locks order it against sign-out, account deletion and the end of a trip, each of which
+ * would otherwise miss the rows that it inserts.
+ */
+const INSERT_PINGS_SQL = `
+  with session as (
+    select from sessions where id = $1 and driver_id = $2 for key share
+  ), delivery as (
+    select deliveries.id, deliveries.seller_id, state, delivered_at
+    from deliveries join seller_links on seller_links.id = deliveries.link_id
+    where deliveries.id = $3 and deliveries.driver_id = $2 and seller_links.was_active
+      and exists (select from session)
+  ), trip as (
+    select id, started_at, ended_at from trips
+    where delivery_id = (select id from delivery) for share
+  ), ping as (
+    select upload.*, recorded_at, exists (
+      select from trip where recorded_at between started_at and least(
+        ended_at,
+        started_at + interval '${DURATIONS.tripTimeoutMs} milliseconds',
+        (select delivered_at from delivery))
+    ) as is_inside_trip
+    from json_to_recordset($4) as upload(
+      id uuid, lat float8, lng float8, "accuracyM" float8, "speedMps" float8, "recordedAt" float8
+    ), to_timestamp("recordedAt" / 1000) as recorded_at
+  ), inserted as (
+    insert into location_pings (id, delivery_id, lat, lng, accuracy_m, speed_mps, recorded_at)
+    select id, $3, lat, lng, "accuracyM", "speedMps", recorded_at from ping where is_inside_trip
+    on conflict (id) do nothing
+    returning *
+  ), latest as (
+    select inserted.*, trip.id as trip_id from inserted, trip
+    where trip.ended_at is null and inserted.recorded_at >= trip.started_at
+      and inserted.recorded_at > coalesce(
+        (select max(recorded_at) from location_pings where delivery_id = $3), '-infinity')
+    order by inserted.recorded_at desc limit 1
+  )
+  select delivery.state as "deliveryState", delivery.seller_id as "sellerId",
+    array(select id from ping where not is_inside_trip) as "outsideTripIds",
+    latest.trip_id as "tripId", latest.id, latest.lat, latest.lng,
+    latest.accuracy_m as "accuracyM", latest.recorded_at as "recordedAt"
+  from session left join delivery on true left join latest on true`;
+
+interface ResultRow extends Omit<LocationPing, 'deliveryId'> {
+  /** Null when the driver has no access to the delivery. */
+  deliveryState: DeliveryState | null;
+  sellerId: string;
+  outsideTripIds: string[];
+  /** Null, like the ping's own fields, unless the batch holds the open trip's newest ping. */
+  tripId: string | null;
+}
+
+export interface LatestPing {
+  tripId: string;
+  sellerId: string;
+  ping: LocationPing;
+}
+
+interface InsertResult {
+  deliveryState: DeliveryState;
+  outsideTripIds: string[];
+  latestPing: LatestPing | undefined;
+}
+
+/** Uses pg directly because Kysely cannot name a statement, and planning this one is costly. */
+export async function insertPings(
+  pool: Pool,
+  driver: PrincipalOf<'driver'>,
+  deliveryId: string,
+  pings: PingUpload[],
+): Promise<InsertResult> {
+  // Epoch times, since PostgreSQL cannot parse every ISO 8601 year and offset.
+  const uploads = pings.map((ping) => ({ ...ping, recordedAt: Date.parse(ping.recordedAt) }));
+  const { rows } = await pool.query<ResultRow>({
+    name: 'insert-pings',
+    text: INSERT_PINGS_SQL,
+    values: [driver.credentialId, driver.id, deliveryId, JSON.stringify(uploads)],
+  });
+  if (!rows[0]) throw createUnauthenticatedError();
+  const { deliveryState, sellerId, outsideTripIds, tripId, ...ping } = rows[0];
+  if (!deliveryState) throw createNotFoundError('Delivery', deliveryId);
+  const latestPing = tripId ? { tripId, sellerId, ping: { ...ping, deliveryId } } : undefined;
+  return { deliveryState, outsideTripIds, latestPing };
+}

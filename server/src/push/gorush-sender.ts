@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { LoggableError } from '../logger.ts';
+import type { PushMessage, PushSender } from './push-sender.ts';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const ANDROID_CHANNEL_ID = 'deliveries';
+
+// APNs "Unregistered", and FCM's UNREGISTERED by its code or its two message texts.
+// BadDeviceToken is absent because a gateway in the wrong APNs environment also reports it.
+const UNREGISTERED_ERROR = /unregistered|NotRegistered|Requested entity was not found/i;
+
+const responseSchema = z.object({
+  logs: z.array(z.object({ type: z.string(), error: z.string().default('') })).nullish(),
+});
+
+function createNotification(
+  { token, platform, title, body, data }: PushMessage,
+  iosBundleId: string,
+) {
+  // On Android, `topic` would mean a broadcast topic.
+  const platformFields =
+    platform === 'ios'
+      ? { platform: 1, topic: iosBundleId, sound: 'default' }
+      : {
+          platform: 2,
+          android: { priority: 'high', notification: { channel_id: ANDROID_CHANNEL_ID } },
+        };
+  // expo-notifications reads custom data only from the key `body`.
+  return { tokens: [token], title, message: body, data: { body: data }, ...platformFields };
+}
+
+/** The gateway must run with `core.sync: true`, or its response reports no failures. */
+export function createGorushSender(gatewayUrl: string, iosBundleId: string): PushSender {
+  const pushUrl = `${gatewayUrl.replace(/\/$/, '')}/api/push`;
+  return {
+    send: async (message) => {
+      const response = await fetch(pushUrl, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({ notifications: [createNotification(message, iosBundleId)] }),
+        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      });
+      if (!response.ok) {
+        await response.body?.cancel();
+        throw new LoggableError(`PUSH_GATEWAY_URL responded with status ${response.status}`);
+      }
+      const { logs } = responseSchema.parse(await response.json());
+      const failure = logs?.find((entry) => entry.type === 'failed-push');
+      if (!failure) return 'sent';
+      if (UNREGISTERED_ERROR.test(failure.error)) return 'unregistered';
+      const reason = failure.error.replaceAll(message.token, '[token]');
+      throw new LoggableError(`The ${message.platform} push failed: ${reason}`);
+    },
+  };
+}
