@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useDevice } from '../runtime/runtime-context.tsx';
 import { ErrorScreen } from './error-screen.tsx';
 
@@ -7,5 +8,9 @@ import { ErrorScreen } from './error-screen.tsx';
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   const { reportError } = useDevice();
   useEffect(() => reportError(error), [error, reportError]);
-  return <ErrorScreen cause="crash" onRetry={retry} />;
+  return (
+    <SafeAreaProvider>
+      <ErrorScreen cause="crash" onRetry={retry} />
+    </SafeAreaProvider>
+  );
 }

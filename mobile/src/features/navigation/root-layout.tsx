@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useTheme } from '../../ui/theme.ts';
 import { useRuntime } from '../runtime/runtime-context.tsx';
 import { useStoreSelector } from '../runtime/use-store.ts';
@@ -19,11 +20,13 @@ export function RootLayout() {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <StatusBar style="auto" />
-      {isStorageUnavailable ? (
-        <ErrorScreen cause="storageUnavailable" onRetry={runtime.start} />
-      ) : (
-        <RootStack />
-      )}
+      <SafeAreaProvider>
+        {isStorageUnavailable ? (
+          <ErrorScreen cause="storageUnavailable" onRetry={runtime.start} />
+        ) : (
+          <RootStack />
+        )}
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }
