@@ -36,6 +36,8 @@ function createProject(platform, preset, testMatch) {
 }
 
 export default {
+  globalSetup: '<rootDir>/test/setup/start-dev-server.ts',
+  globalTeardown: '<rootDir>/test/setup/stop-dev-server.ts',
   testTimeout: 60_000,
   projects: [
     createProject('ios', iosPreset, ['<rootDir>/**/*.test.{ts,tsx}']),

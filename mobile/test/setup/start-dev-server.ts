@@ -24,7 +24,7 @@ export default async function startDevServer() {
     process.execPath,
     [SERVER_ENTRY_PATH, '--temporary-database', '--no-demo-data'],
     {
-      env: { ...process.env, HOST: '127.0.0.1', PORT: '0', AUTH_RATE_LIMIT_PER_MINUTE: '10000' },
+      env: { ...process.env, HOST: '127.0.0.1', PORT: '0' },
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );

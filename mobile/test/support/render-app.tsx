@@ -20,15 +20,18 @@ interface RenderAppOptions {
   initialUrl?: string;
 }
 
+async function signIn(runtime, email: string) {
+  expect(await runtime.requestLoginCode(email)).toMatchObject({ outcome: 'accepted' });
+  const loginCode = await getLatestLoginCode(email);
+  expect(await runtime.signIn(email, loginCode)).toMatchObject({ outcome: 'accepted' });
+}
+
 async function launchApp(device, { driver, initialUrl = '/' }: RenderAppOptions) {
   const runtime = createRuntime({ device, apiUrl });
   registerCleanup(runtime.stop);
   device.location.setTaskHandler(runtime.handleLocationFixes);
   await runtime.start();
-  if (driver) {
-    await runtime.requestLoginCode(driver.email);
-    await runtime.signIn(driver.email, await getLatestLoginCode(driver.email));
-  }
+  if (driver) await signIn(runtime, driver.email);
   const view = await render(
     <AppProviders device={device} runtime={runtime}>
       <ExpoRoot context={routeContext} location={initialUrl} />
