@@ -9,6 +9,10 @@ import { FieldError } from '../../ui/field-error.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { useDevice } from '../runtime/runtime-context.tsx';
 
+export function canCall({ recipientPhone, seller }: Delivery): boolean {
+  return recipientPhone !== null || seller.phone !== null;
+}
+
 export function CallSheet({ delivery, onClose }: { delivery: Delivery; onClose: () => void }) {
   const { t } = useTranslation(['deliveries', 'common']);
   const { urlOpener } = useDevice();
@@ -23,7 +27,7 @@ export function CallSheet({ delivery, onClose }: { delivery: Delivery; onClose: 
     },
     { role: t('seller'), icon: Store, name: seller.storeName, phone: seller.phone },
   ].flatMap(({ phone, ...contact }) => (phone ? { ...contact, phone } : []));
-  const hasContacts = contacts.length > 0;
+  const hasContacts = canCall(delivery);
 
   function startCall(phone: string): void {
     urlOpener.openUrl(`tel:${phone}`).then(onClose, () => setHasFailed(true));

@@ -12,9 +12,9 @@ import { createStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { useAccount } from '../runtime/use-account.ts';
+import { useCommand } from '../runtime/use-command.ts';
 import { summarizeChanges, type ChangeSummary } from './summarize-changes.ts';
 import { useDayTimeFormatter } from './use-day-time-formatter.ts';
-import { useQueuedCommand } from './use-queued-command.ts';
 
 /** Shows what seller or crew changed, until the driver acknowledges it. */
 export function DeliveryChangesBanner({ delivery }: { delivery: Delivery }) {
@@ -31,7 +31,7 @@ function ChangesBanner({ delivery, summary }: ChangesProps) {
   const { t } = useTranslation('deliveries');
   const styles = useStyles();
   const { acknowledgeChanges } = useAccount();
-  const { runCommand, hasFailed } = useQueuedCommand();
+  const { run, hasFailed } = useCommand();
   const { id, yachtName, destinationVersion } = delivery;
   const title = summary.hasMoved ? t('changes.moved', { yachtName }) : t('changes.edited');
   useAnnouncement(title);
@@ -49,7 +49,7 @@ function ChangesBanner({ delivery, summary }: ChangesProps) {
           </View>
         </View>
         <Pressable
-          onPress={() => runCommand(() => acknowledgeChanges(id, destinationVersion))}
+          onPress={() => run(() => acknowledgeChanges(id, destinationVersion))}
           style={styles.action}
         >
           <Text variant="secondary" weight="semibold" color="warning" align="center">

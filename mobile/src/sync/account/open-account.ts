@@ -44,12 +44,15 @@ function createAccount(
     drafts: drafts.entries,
     receipts: receipts.entries,
     messageChunks: messageCache.chunks,
+    messageDrafts: messageCache.drafts,
     outboxItems: outbox.items,
     outboxSummary: data.outboxSummary,
 
     refresh: synchronizer.fetchAll,
     downloadReceipt: receipts.downloadReceipt,
     markChatRead: (deliveryId: string) => void messageCache.markRead(deliveryId).catch(reportError),
+    setMessageDraft: (deliveryId: string, text: string) =>
+      void messageCache.setDraft(deliveryId, text).catch(reportError),
     ...handover,
     ...createTripCommands({
       tracker,

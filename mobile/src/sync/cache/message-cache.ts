@@ -24,6 +24,7 @@ export function selectMessages(chunks: MessageChunks, deliveryId: string): Messa
 export function createMessageCache(dependencies: StorageDependencies) {
   const chunks = createPersistentMap(dependencies, 'messages', z.array(messageSchema));
   const readSequences = createPersistentMap(dependencies, 'readSequences', z.int());
+  const drafts = createPersistentMap(dependencies, 'messageDrafts', z.string());
 
   const getMessages = (deliveryId: string) => selectMessages(chunks.entries.get(), deliveryId);
 
@@ -44,7 +45,7 @@ export function createMessageCache(dependencies: StorageDependencies) {
   }
 
   async function retainThreads(deliveryIds: ReadonlySet<string>): Promise<void> {
-    for (const map of [chunks, readSequences]) {
+    for (const map of [chunks, readSequences, drafts]) {
       const ids = [...map.entries.get().keys(), ...map.unreadableIds.get()];
       await map.remove(ids.filter((id) => !deliveryIds.has(id.split('/')[0] ?? id)));
     }
@@ -53,7 +54,9 @@ export function createMessageCache(dependencies: StorageDependencies) {
   return {
     chunks: chunks.entries,
     readSequences: readSequences.entries,
-    load: () => Promise.all([chunks.load(), readSequences.load()]),
+    drafts: drafts.entries,
+    load: () => Promise.all([chunks.load(), readSequences.load(), drafts.load()]),
+    setDraft: (deliveryId: string, text: string) => drafts.publish([[deliveryId, text]]),
     getMessages,
     appendMessages,
     retainThreads,

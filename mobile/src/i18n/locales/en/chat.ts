@@ -9,7 +9,7 @@ export const chat = {
   offline: 'Your messages will send when you’re back online.',
   readOnlyTitle: 'This chat has closed',
   readOnlyMessage: 'Chats close 48 hours after a delivery ends. You can still read this one.',
-  unsentDraft: 'You hadn’t sent this:',
+  unsentDraft: 'Not sent: {{draft}}',
   message: 'Message',
   send: 'Send',
   length: '{{length, number}} / {{maxLength, number}}',

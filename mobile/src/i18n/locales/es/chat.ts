@@ -1,1 +1,26 @@
-export const chat = {};
+export const chat = {
+  participants: 'Tripulación y {{storeName}}',
+  roles: { driver: 'Repartidor', crew: 'Tripulación', seller: 'Vendedor' },
+  you: 'Tú',
+  statuses: { sent: 'Enviado', queued: 'Pendiente de envío', failed: 'Sin enviar' },
+  discard: 'Descartar',
+  emptyTitle: 'Aún no hay mensajes',
+  emptyMessage: 'La tripulación de {{yachtName}} y {{storeName}} leen lo que escribas aquí.',
+  offline: 'Tus mensajes se enviarán al volver la conexión.',
+  readOnlyTitle: 'Este chat está cerrado',
+  readOnlyMessage: 'Los chats se cierran 48 horas después de la entrega. Aún puedes leerlo.',
+  unsentDraft: 'Sin enviar: {{draft}}',
+  message: 'Mensaje',
+  send: 'Enviar',
+  length: '{{length, number}} / {{maxLength, number}}',
+  tooLong_one: 'Demasiado largo. Quita {{count, number}} carácter.',
+  tooLong_other: 'Demasiado largo. Quita {{count, number}} caracteres.',
+  invalidText: 'Hay un carácter que no se puede enviar. Quítalo y vuelve a intentarlo.',
+  saveFailed: 'Sin enviar: este teléfono no pudo guardarlo. Libera espacio y vuelve a intentarlo.',
+  quickReplies: {
+    atGate: 'Estoy en el acceso',
+    atBerth: 'Estoy en el amarre',
+    atLanding: 'Estoy en el embarcadero',
+    needHelp: 'Necesito ayuda, por favor',
+  },
+};

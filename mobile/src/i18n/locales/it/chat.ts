@@ -1,1 +1,26 @@
-export const chat = {};
+export const chat = {
+  participants: 'Equipaggio e {{storeName}}',
+  roles: { driver: 'Autista', crew: 'Equipaggio', seller: 'Venditore' },
+  you: 'Tu',
+  statuses: { sent: 'Inviato', queued: 'In attesa di invio', failed: 'Non inviato' },
+  discard: 'Elimina',
+  emptyTitle: 'Ancora nessun messaggio',
+  emptyMessage: 'L’equipaggio di {{yachtName}} e {{storeName}} leggono ciò che scrivi qui.',
+  offline: 'I tuoi messaggi partiranno quando torni online.',
+  readOnlyTitle: 'Questa chat è chiusa',
+  readOnlyMessage: 'Le chat si chiudono 48 ore dopo la fine della consegna. Puoi ancora leggerla.',
+  unsentDraft: 'Non inviato: {{draft}}',
+  message: 'Messaggio',
+  send: 'Invia',
+  length: '{{length, number}} / {{maxLength, number}}',
+  tooLong_one: 'Troppo lungo. Togli {{count, number}} carattere.',
+  tooLong_other: 'Troppo lungo. Togli {{count, number}} caratteri.',
+  invalidText: 'C’è un carattere che non si può inviare. Toglilo e riprova.',
+  saveFailed: 'Non inviato: questo telefono non è riuscito a salvarlo. Libera spazio e riprova.',
+  quickReplies: {
+    atGate: 'Sono all’ingresso',
+    atBerth: 'Sono al posto barca',
+    atLanding: 'Sono al punto di sbarco',
+    needHelp: 'Mi serve una mano',
+  },
+};

@@ -1,0 +1,27 @@
+import { useRouter } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/button.tsx';
+import { useAccount } from '../../runtime/use-account.ts';
+import { useCurrentTimeMs } from '../../runtime/use-current-time.ts';
+import { useStoreSelector } from '../../runtime/use-store.ts';
+import { getDeliveryPath } from '../get-delivery-path.ts';
+import { findNextDelivery } from '../group-deliveries.ts';
+
+/** Leads to today's next delivery, or to the list when there is none. */
+export function NextDeliveryButton() {
+  const { t } = useTranslation('deliveries');
+  const router = useRouter();
+  const nowMs = useCurrentTimeMs();
+  const next = useStoreSelector(useAccount().deliveries, (deliveries) =>
+    findNextDelivery([...deliveries.values()], nowMs),
+  );
+  if (!next) return <Button label={t('backToList')} onPress={() => router.dismissTo('/')} />;
+  return (
+    <Button
+      label={t('detail.next', { yachtName: next.yachtName, berth: next.berth })}
+      trailingIcon={ArrowRight}
+      onPress={() => router.replace(getDeliveryPath(next.id))}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { useRouter } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { DeliveryView } from '../../../sync/cache/delivery-views.ts';
+import { BerthHeading } from '../../../ui/berth-heading.tsx';
+import { Button } from '../../../ui/button.tsx';
+import { Card } from '../../../ui/card.tsx';
+import { useFormatter } from '../../../ui/formatter-context.tsx';
+import { Icon } from '../../../ui/icon.tsx';
+import { Pressable } from '../../../ui/pressable.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
+import { useSharingStatus } from '../../trip/use-sharing-status.ts';
+import { getDeliveryPath } from '../get-delivery-path.ts';
+import { DeliveryFlags } from './delivery-flags.tsx';
+
+export function ActiveTripCard({ delivery, nowMs }: { delivery: DeliveryView; nowMs: number }) {
+  const { t } = useTranslation('deliveries');
+  const router = useRouter();
+  const { formatDistance, formatTimeWindow } = useFormatter();
+  const { id, berth, handoverType, yachtName, marina, seller } = delivery;
+  const { icon, label, distanceM } = useSharingStatus(id);
+
+  return (
+    <Card color="brand" style={styles.card}>
+      <Pressable onPress={() => router.navigate(getDeliveryPath(id))} style={styles.summary}>
+        <View style={styles.topLine}>
+          <View style={styles.status}>
+            <Icon icon={icon} color="accent" size={16} />
+            <Text variant="caption" color="accent">
+              {`${t('states.en_route')} · ${label}`}
+            </Text>
+          </View>
+          <Text variant="secondary" weight="semibold" color="onBrand" isTabular>
+            {formatTimeWindow(delivery)}
+          </Text>
+        </View>
+        <BerthHeading
+          berth={berth}
+          handoverType={handoverType}
+          yachtName={yachtName}
+          isOnBrand
+          maxLineCount={2}
+        >
+          <Text variant="secondary" color="onBrandMuted" numberOfLines={2} isTabular>
+            {distanceM === null ? marina : `${marina} · ${formatDistance(distanceM)}`}
+          </Text>
+          <Text variant="secondary" color="onBrandMuted" numberOfLines={1}>
+            {seller.storeName}
+          </Text>
+          <DeliveryFlags delivery={delivery} nowMs={nowMs} />
+        </BerthHeading>
+      </Pressable>
+      <Button
+        label={t('list.continueTrip')}
+        variant="onBrand"
+        size="compact"
+        trailingIcon={ArrowRight}
+        onPress={() => router.navigate(getDeliveryPath(id, 'trip'))}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: SPACING.md },
+  summary: { gap: SPACING.md },
+  topLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  status: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

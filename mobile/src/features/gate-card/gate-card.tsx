@@ -1,0 +1,116 @@
+import type { Delivery, DriverProfile } from '@yacht-delivery/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getBerthLayout } from '../../ui/berth-layout.ts';
+import { Divider } from '../../ui/divider.tsx';
+import { Text } from '../../ui/text.tsx';
+import { createStyles } from '../../ui/theme.ts';
+import { RADIUS, SPACING, type ColorName } from '../../ui/tokens.ts';
+
+const BERTH_FONT_SIZES = { short: 84, medium: 64, long: 44, unbounded: 32 };
+
+/** The values already read at arm's length, and more would split their words. */
+const MAX_VALUE_FONT_SCALE = 1.25;
+
+/** For a guard to read through a van's window. */
+export function GateCard({
+  delivery,
+  driver,
+}: {
+  delivery: Delivery;
+  driver: DriverProfile | null;
+}) {
+  const { t } = useTranslation(['deliveries', 'common']);
+  const styles = useStyles();
+  const { berth, handoverType, yachtName, marina, seller, orderRef } = delivery;
+  const berthFontSize = BERTH_FONT_SIZES[getBerthLayout(berth)?.lengthClass ?? 'unbounded'];
+  const berthLabel = t(handoverType === 'tender' ? 'gateCard.landingPoint' : 'common:berth');
+  const missingValue = <Value text={t('gateCard.notSet')} fontSize={24} color="textMuted" />;
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.destination}>
+        <Field label={`${berthLabel} · ${marina}`} color="onAccent">
+          <Value text={berth} fontSize={berthFontSize} color="onAccent" />
+        </Field>
+        <Field label={t('gateCard.yacht')} color="onAccent">
+          <Value text={yachtName} fontSize={Math.min(berthFontSize - 4, 36)} color="onAccent" />
+        </Field>
+      </View>
+      <View style={styles.identity}>
+        <Field label={t('gateCard.driver')}>
+          {driver?.displayName ? <Value text={driver.displayName} fontSize={32} /> : missingValue}
+        </Field>
+        <Field label={t('gateCard.numberPlate')}>
+          {driver?.numberPlate ? (
+            <View style={styles.plate}>
+              <Value text={driver.numberPlate} fontSize={32} color="ink" />
+            </View>
+          ) : (
+            missingValue
+          )}
+        </Field>
+        <Divider />
+        <Field label={t('seller')}>
+          <Value text={seller.storeName} fontSize={26} />
+        </Field>
+        <Field label={t('gateCard.orderRef')}>
+          <Value text={orderRef} fontSize={26} />
+        </Field>
+      </View>
+    </View>
+  );
+}
+
+interface FieldProps {
+  label: string;
+  color?: ColorName;
+  children: ReactNode;
+}
+
+function Field({ label, color = 'textMuted', children }: FieldProps) {
+  return (
+    <View accessible>
+      <Text variant="secondary" weight="semibold" color={color}>
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+function Value({ text, fontSize, color }: { text: string; fontSize: number; color?: ColorName }) {
+  return (
+    <Text
+      weight="extrabold"
+      color={color}
+      maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+      style={{ fontSize, lineHeight: Math.round(fontSize * 1.2), letterSpacing: -fontSize / 50 }}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  destination: { gap: SPACING.xs, padding: 20, backgroundColor: colors.accent },
+  identity: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md, padding: 20 },
+  plate: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: 6,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+    borderWidth: 3,
+    borderColor: colors.ink,
+    borderRadius: SPACING.md,
+    backgroundColor: colors.paper,
+  },
+}));

@@ -1,0 +1,1 @@
+export { GateCardScreen as default } from '../../../../features/gate-card/gate-card-screen.tsx';
