@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { getRequestErrorKey } from '../../i18n/get-request-error-key.ts';
 import type { ApiFailure } from '../../sync/api/api-result.ts';
 import type { OutboxSummary } from '../../sync/outbox/outbox-summary.ts';
+import { findEnRouteDelivery } from '../../sync/trip/trip-commands.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
@@ -74,7 +75,7 @@ function ExitConfirmation({ exit, summary, onClose }: StepProps) {
   const breakdown = useOutboxBreakdown(summary);
   const yachtName = useStoreSelector(
     useAccount().deliveries,
-    (deliveries) => [...deliveries.values()].find(({ state }) => state === 'en_route')?.yachtName,
+    (deliveries) => findEnRouteDelivery(deliveries)?.yachtName,
   );
   const [failure, setFailure] = useState<ApiFailure | null>(null);
   const [isPending, runAction] = usePendingAction();

@@ -23,9 +23,12 @@ export function PreferencesCard() {
   const state = useStore(permissions.state);
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
 
+  function openSettings() {
+    urlOpener.openAppSettings().catch(reportError);
+  }
+
   function getRowProps({ status, canPrompt }: PermissionSummary, showPrompt: () => unknown) {
-    const openSettings = () => urlOpener.openAppSettings().catch(reportError);
-    return { status, onPress: () => void (canPrompt ? showPrompt() : openSettings()) };
+    return { status, onPress: canPrompt ? showPrompt : openSettings };
   }
 
   async function requestLocation() {

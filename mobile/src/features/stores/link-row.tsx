@@ -1,4 +1,4 @@
-import type { SellerLink } from '@yacht-delivery/contract';
+import { isFinalState, type SellerLink } from '@yacht-delivery/contract';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
@@ -22,8 +22,7 @@ export function ActiveLinkRow({ link, onPress }: Omit<LinkRowProps, 'nowMs'>) {
     useAccount().deliveries,
     (deliveries) =>
       [...deliveries.values()].filter(
-        ({ sellerId, state }) =>
-          sellerId === link.sellerId && (state === 'assigned' || state === 'en_route'),
+        ({ sellerId, state }) => sellerId === link.sellerId && !isFinalState(state),
       ).length,
   );
   return (

@@ -3,8 +3,10 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Store from 'lucide-react-native/icons/store';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
 import { FieldError } from '../../ui/field-error.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
 import { useLinkUpdate } from './use-link-update.ts';
 
 interface LinkSheetProps {
@@ -13,24 +15,30 @@ interface LinkSheetProps {
   onClose: () => void;
 }
 
-/** The one thing that a listed link allows: leave the store, withdraw the request or ask again. */
+/** What a listed link allows: leaving the store, withdrawing the request or asking again. */
 export function LinkSheet({ link, onRequestAgain, onClose }: LinkSheetProps) {
-  const { t } = useTranslation(['stores', 'common']);
+  const { t } = useTranslation('stores');
   const { updateLink, pendingStatus, error } = useLinkUpdate(link.id);
   const { storeName, status } = link;
 
   if (status === 'removed') return null;
   if (status === 'declined') {
     return (
-      <ConfirmSheet
+      <Sheet
         icon={Store}
         title={t('declinedRequest.title', { storeName })}
         message={t('declinedRequest.message')}
-        confirmLabel={t('declinedRequest.confirm')}
-        cancelLabel={t('common:notNow')}
-        onConfirm={onRequestAgain}
         onClose={onClose}
-      />
+      >
+        {error && <FieldError message={error} />}
+        <Button label={t('declinedRequest.confirm')} onPress={onRequestAgain} />
+        <Button
+          label={t('declinedRequest.remove')}
+          variant="secondary"
+          isBusy={pendingStatus !== null}
+          onPress={() => updateLink('removed', onClose)}
+        />
+      </Sheet>
     );
   }
   return (

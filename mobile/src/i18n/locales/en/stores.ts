@@ -62,6 +62,7 @@ export const stores = {
   declinedRequest: {
     title: '{{storeName}} declined',
     message: 'You can send a new request with its store code or email.',
+    remove: 'Remove from list',
     confirm: 'Request again',
   },
 };

@@ -62,6 +62,7 @@ export const stores = {
   declinedRequest: {
     title: '{{storeName}} la ha rechazado',
     message: 'Puedes enviar otra solicitud con su código o su correo.',
+    remove: 'Quitar de la lista',
     confirm: 'Volver a solicitar',
   },
 };

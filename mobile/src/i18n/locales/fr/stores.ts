@@ -63,6 +63,7 @@ export const stores = {
   declinedRequest: {
     title: '{{storeName}} a refusé',
     message: 'Vous pouvez envoyer une nouvelle demande avec son code ou son e-mail.',
+    remove: 'Retirer de la liste',
     confirm: 'Redemander',
   },
 };

@@ -61,6 +61,7 @@ export const stores = {
   declinedRequest: {
     title: '{{storeName}} ha rifiutato',
     message: 'Puoi inviare una nuova richiesta con il suo codice o la sua email.',
+    remove: 'Rimuovi dall’elenco',
     confirm: 'Richiedi di nuovo',
   },
 };
