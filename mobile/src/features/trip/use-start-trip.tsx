@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import type { DeliveryView } from '../../sync/cache/delivery-views.ts';
 import { findEnRouteDelivery } from '../../sync/trip/trip-commands.ts';
+import { getDeliveryPath } from '../deliveries/get-delivery-path.ts';
 import { useDevice, useRuntime } from '../runtime/runtime-context.tsx';
 import { useAccount } from '../runtime/use-account.ts';
 import { useCommand } from '../runtime/use-command.ts';
@@ -77,7 +78,7 @@ export function useStartTrip() {
     if (result === 'tripInProgress') await checkOpenTrip(request);
     if (result !== 'started') return;
     haptics.play('impact');
-    router.navigate(`/deliveries/${delivery.id}/trip`);
+    router.navigate(getDeliveryPath(delivery.id, 'trip'));
   }
 
   const closePrompt = () => setPrompt(null);
@@ -89,7 +90,7 @@ export function useStartTrip() {
           nextDelivery={prompt.request.delivery}
           onFinish={() => {
             closePrompt();
-            router.navigate(`/deliveries/${prompt.openDelivery.id}/trip`);
+            router.navigate(getDeliveryPath(prompt.openDelivery.id, 'trip'));
           }}
           onPause={() =>
             runStep(() => checkPermissions({ ...prompt.request, shouldPauseOpenTrip: true }))

@@ -3,7 +3,7 @@ import type { Notifications } from '../../device/notifications.ts';
 import type { OutboxItem } from '../outbox/outbox-item.ts';
 import type { Tracking } from '../trip/tracker.ts';
 
-const TRIP_REMINDER_DELAY_MS = 2 * 60 * 60_000;
+export const TRIP_REMINDER_DELAY_MS = 2 * 60 * 60_000;
 const PROOF_REMINDER_DELAY_MS = 10 * 60_000;
 
 type ReminderType = 'trip_reminder' | 'proof_reminder';

@@ -47,7 +47,6 @@ export const handover = {
   },
   lines: {
     asOrdered_one: '{{formattedCount}} item as ordered',
-    asOrdered_many: '{{formattedCount}} items as ordered',
     asOrdered_other: '{{formattedCount}} items as ordered',
     noneAsOrdered: 'Not as ordered',
     change: 'Change',

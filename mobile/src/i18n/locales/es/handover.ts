@@ -47,7 +47,6 @@ export const handover = {
   },
   lines: {
     asOrdered_one: '{{formattedCount}} artículo según el pedido',
-    asOrdered_many: '{{formattedCount}} artículos según el pedido',
     asOrdered_other: '{{formattedCount}} artículos según el pedido',
     noneAsOrdered: 'No coincide con el pedido',
     change: 'Cambiar',

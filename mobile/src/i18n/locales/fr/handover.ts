@@ -47,7 +47,6 @@ export const handover = {
   },
   lines: {
     asOrdered_one: '{{formattedCount}} article conforme',
-    asOrdered_many: '{{formattedCount}} articles conformes',
     asOrdered_other: '{{formattedCount}} articles conformes',
     noneAsOrdered: 'Non conforme',
     change: 'Modifier',

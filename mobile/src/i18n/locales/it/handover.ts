@@ -47,7 +47,6 @@ export const handover = {
   },
   lines: {
     asOrdered_one: '{{formattedCount}} articolo come ordinato',
-    asOrdered_many: '{{formattedCount}} articoli come ordinati',
     asOrdered_other: '{{formattedCount}} articoli come ordinati',
     noneAsOrdered: 'Non come ordinato',
     change: 'Modifica',

@@ -65,7 +65,7 @@ export const trip = {
     northWest: { short: 'NO', long: 'nord-ovest' },
   },
   distance: {
-    berth: 'ormeggio a {{direction}}',
+    berth: 'posto a {{direction}}',
     tender: 'tender a {{direction}}',
   },
   panel: {
@@ -96,7 +96,7 @@ export const trip = {
   },
   navigate: {
     title: 'Scegli un’app di mappe',
-    berth: 'Vai all’ormeggio {{berth}}',
+    berth: 'Vai al posto {{berth}}',
     tender: 'Vai al punto di sbarco {{berth}}',
     gate: 'Vai all’ingresso',
     gateHint: 'L’accesso dalla strada',
@@ -148,7 +148,7 @@ export const trip = {
       'Equipaggio e venditore vedranno il motivo. La condivisione si ferma e potrai riprovare.',
     reasons: {
       recipient_absent: 'Nessuno a bordo',
-      yacht_absent: 'Yacht non all’ormeggio',
+      yacht_absent: 'Yacht non al suo posto',
       access_denied: 'Accesso negato',
       goods_refused: 'Merce rifiutata',
       other: 'Altro',
