@@ -13,7 +13,7 @@ const PRECISE_ACCURACY_M = 5;
 const APPROXIMATE_ACCURACY_M = 2000;
 
 /** An omitted field takes the value of a precise, stationary fix at the clock's time. */
-export type FakeFix = Coordinates & Partial<LocationFix>;
+type FakeFix = Coordinates & Partial<LocationFix>;
 type TaskHandler = (fixes: LocationFix[]) => Promise<void>;
 
 export interface FakeLocation extends LocationService {

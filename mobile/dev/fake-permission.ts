@@ -1,7 +1,7 @@
 import type { PermissionStatus } from '../src/device/system.ts';
 import { runAsync } from './run-async.ts';
 
-export type PromptAnswer = Exclude<PermissionStatus, 'undetermined'>;
+type PromptAnswer = Exclude<PermissionStatus, 'undetermined'>;
 
 export interface FakePermission {
   getStatus: () => PermissionStatus;
