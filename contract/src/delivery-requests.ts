@@ -66,7 +66,7 @@ function hasCompleteGatePoint(input: { gateLat?: number | null; gateLng?: number
 }
 const INCOMPLETE_GATE_POINT = {
   path: ['gateLng'],
-  error: 'gateLat and gateLng must be both numbers, both null or both absent',
+  error: 'must match gateLat: both numbers, both null or both absent',
 };
 
 export const deliveryCreationSchema = z

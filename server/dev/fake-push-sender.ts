@@ -7,7 +7,6 @@ import type { CapturedPush } from './dev-route-definitions.ts';
 export class FakePushSender implements PushSender {
   /** Oldest first. */
   readonly messages: CapturedPush[] = [];
-  readonly unregisteredTokens = new Set<string>();
   readonly #clock: Clock;
 
   constructor(clock: Clock) {
@@ -15,7 +14,6 @@ export class FakePushSender implements PushSender {
   }
 
   send(message: PushMessage): Promise<PushResult> {
-    if (this.unregisteredTokens.has(message.token)) return Promise.resolve('unregistered');
     this.messages.push({ id: randomUUID(), ...message, sentAt: toTimestamp(this.#clock.now()) });
     return Promise.resolve('sent');
   }

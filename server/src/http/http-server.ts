@@ -86,7 +86,9 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
   addResponseHeaders(app, options.clock);
   addRequestLog(app);
 
-  await app.register(helmet);
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+  });
   await app.register(rateLimit, { global: false });
   await app.register(websocket, {
     options: { maxPayload: LIMITS.maxFrameBytes },

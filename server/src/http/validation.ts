@@ -21,14 +21,19 @@ function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-function describeValue(value: unknown, path: Path = []): string {
+function describeValue(value: unknown): string {
   if (Array.isArray(value)) return 'an array';
   if (typeof value === 'object' && value !== null) return 'an object';
-  if (SECRET_FIELD.test(String(path.at(-1)))) return 'another value';
   if (typeof value !== 'string') return String(value);
   return value.length > MAX_QUOTED_LENGTH
     ? `a string of ${countCodePoints(value)} characters`
     : JSON.stringify(value);
+}
+
+function describeViolation(path: Path, rule: string, value: unknown): string {
+  const violation = `${formatPath(path)} ${rule}`;
+  const isSecret = SECRET_FIELD.test(String(path.at(-1)));
+  return isSecret ? violation : `${violation}, received ${describeValue(value)}`;
 }
 
 function describeBound(path: Path, bound: string, value: unknown, origin: string): string {
@@ -37,7 +42,7 @@ function describeBound(path: Path, bound: string, value: unknown, origin: string
   if (origin === 'string' && typeof value === 'string') {
     return `${field}.length must be ${bound}, received ${countCodePoints(value.trim())}`;
   }
-  return `${field} must be ${bound}, received ${describeValue(value, path)}`;
+  return describeViolation(path, `must be ${bound}`, value);
 }
 
 /** Describes the alternative that the input attempts, or lists all of them when it attempts none. */
@@ -55,7 +60,7 @@ function describeIssue(issue: Issue, input: unknown): string {
   const { path } = issue;
   const value = getValueAt(input, path);
   const field = formatPath(path);
-  const describe = (rule: string) => `${field} ${rule}, received ${describeValue(value, path)}`;
+  const describe = (rule: string) => describeViolation(path, rule, value);
 
   // The contract's own messages start in lower case, and Zod's defaults in upper case.
   if (/^[a-z]/.test(issue.message)) {

@@ -13,20 +13,21 @@ const responseSchema = z.object({
   logs: z.array(z.object({ type: z.string(), error: z.string().default('') })).nullish(),
 });
 
-function createNotification(
-  { token, platform, title, body, data }: PushMessage,
-  iosBundleId: string,
-) {
-  // On Android, `topic` would mean a broadcast topic.
-  const platformFields =
-    platform === 'ios'
-      ? { platform: 1, topic: iosBundleId, sound: 'default' }
-      : {
-          platform: 2,
-          android: { priority: 'high', notification: { channel_id: ANDROID_CHANNEL_ID } },
-        };
+function createNotification(message: PushMessage, iosBundleId: string) {
   // expo-notifications reads custom data only from the key `body`.
-  return { tokens: [token], title, message: body, data: { body: data }, ...platformFields };
+  const data = { body: message.data };
+  const content = { tokens: [message.token], title: message.title, message: message.body };
+  if (message.platform === 'ios') {
+    return { ...content, platform: 1, topic: iosBundleId, sound: 'default', data };
+  }
+  // No `topic`, which on Android means a broadcast. The system reads `channel_id` while the app
+  // is in the background, and expo-notifications reads `channelId` in the foreground.
+  return {
+    ...content,
+    platform: 2,
+    android: { priority: 'high', notification: { channel_id: ANDROID_CHANNEL_ID } },
+    data: { ...data, channelId: ANDROID_CHANNEL_ID },
+  };
 }
 
 /** The gateway must run with `core.sync: true`, or its response reports no failures. */

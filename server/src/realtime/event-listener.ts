@@ -15,7 +15,9 @@ export async function listenForEvents(
 ): Promise<() => Promise<void>> {
   const abortController = new AbortController();
   const { signal } = abortController;
-  const logError = (error: unknown) => logger.warn({ err: error }, 'The LISTEN connection failed');
+  const logError = (error: unknown) => {
+    if (!signal.aborted) logger.warn({ err: error }, 'The LISTEN connection failed');
+  };
 
   /** Resolves once listening. `ended` resolves when the connection is lost or stopped. */
   async function connect(): Promise<{ ended: Promise<void> }> {
@@ -42,8 +44,9 @@ export async function listenForEvents(
 
   async function reconnectUntilStopped(): Promise<void> {
     while (!signal.aborted) {
-      await delay(RECONNECT_DELAY_MS);
-      await connect().then(({ ended }) => ended, logError);
+      await delay(RECONNECT_DELAY_MS, undefined, { signal })
+        .then(connect)
+        .then(({ ended }) => ended, logError);
     }
   }
 

@@ -1,0 +1,62 @@
+import { expect, test, vi } from 'vitest';
+import { buildPing } from '../../test/factories.ts';
+import { FakeClock } from '../../test/fake-clock.ts';
+import { SocketConnection } from './socket-connection.ts';
+import { SocketHub } from './socket-hub.ts';
+
+const clock = new FakeClock();
+
+function createSubscribedHub() {
+  const socket = {
+    OPEN: 1,
+    readyState: 1,
+    bufferedAmount: 0,
+    on: vi.fn(),
+    send: vi.fn(),
+    ping: vi.fn(),
+    terminate: vi.fn(),
+  };
+  const connection = new SocketConnection(socket);
+  const hub = new SocketHub(clock);
+  hub.resume();
+  hub.add(connection);
+  hub.subscribe(connection, 'delivery:1');
+  const dispatchPing = (offsetMs = 0) => {
+    const ping = {
+      ...buildPing(clock, { recordedAt: clock.getTimestamp(offsetMs) }),
+      deliveryId: '1',
+    };
+    hub.dispatch({ kind: 'ping', ping, tripId: 'trip', sellerId: 'seller' });
+  };
+  return { hub, socket, dispatchPing };
+}
+
+test('drops a ping that a newer one overtook', () => {
+  const { socket, dispatchPing } = createSubscribedHub();
+  dispatchPing(0);
+  dispatchPing(-1);
+  expect(socket.send).toHaveBeenCalledOnce();
+});
+
+test("drops a ping that its trip's end overtook", () => {
+  const { hub, socket, dispatchPing } = createSubscribedHub();
+  hub.dispatch({ kind: 'tripEnd', tripId: 'trip' });
+  dispatchPing();
+  expect(socket.send).not.toHaveBeenCalled();
+});
+
+test('terminates a socket with a full send buffer', () => {
+  const { socket, dispatchPing } = createSubscribedHub();
+  socket.bufferedAmount = 1_000_000;
+  dispatchPing();
+  expect(socket.terminate).toHaveBeenCalledOnce();
+  expect(socket.send).not.toHaveBeenCalled();
+});
+
+test('terminates a socket that misses a protocol ping', () => {
+  const { hub, socket } = createSubscribedHub();
+  hub.closeStaleConnections();
+  expect(socket.terminate).not.toHaveBeenCalled();
+  hub.closeStaleConnections();
+  expect(socket.terminate).toHaveBeenCalledOnce();
+});
