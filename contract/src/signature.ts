@@ -20,15 +20,25 @@ export function hasEnoughSignaturePoints(strokes: SignatureStroke[]): boolean {
   return distinctPoints.size >= LIMITS.minSignaturePointCount;
 }
 
-export const signatureSchema = signatureDraftSchema
-  .refine(({ strokes }) => hasEnoughSignaturePoints(strokes), {
-    path: ['strokes'],
-    error: `must contain at least ${LIMITS.minSignaturePointCount} distinct points`,
-  })
-  .refine(({ strokes }) => strokes.flat().length <= LIMITS.maxSignaturePointCount, {
-    path: ['strokes'],
-    error: `must contain at most ${LIMITS.maxSignaturePointCount} points`,
-  });
+/** Runs before the points are parsed, because reporting 300,000 invalid points takes seconds. */
+function checkMaxPointCount(strokes: SignatureStroke[], context: z.RefinementCtx) {
+  const pointCount = Array.isArray(strokes) ? Math.max(strokes.length, strokes.flat().length) : 0;
+  if (pointCount > LIMITS.maxSignaturePointCount) {
+    context.addIssue(
+      `must contain at most ${LIMITS.maxSignaturePointCount} points, received ${pointCount}`,
+    );
+  }
+  return strokes;
+}
+
+export const signatureSchema = signatureDraftSchema.extend({
+  strokes: z.preprocess(
+    checkMaxPointCount,
+    signatureDraftSchema.shape.strokes.refine(hasEnoughSignaturePoints, {
+      error: `must contain at least ${LIMITS.minSignaturePointCount} distinct points`,
+    }),
+  ),
+});
 
 function formatPoint({ x, y }: SignaturePoint): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;

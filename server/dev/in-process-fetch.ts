@@ -15,6 +15,9 @@ export async function fetchInProcess(
   });
   return new Response(new Uint8Array(response.rawPayload), {
     status: response.statusCode,
-    headers: Object.entries(response.headers).map(([name, value]) => [name, String(value)]),
+    headers: Object.entries(response.headers).map(([name, value]): [string, string] => [
+      name,
+      String(value),
+    ]),
   });
 }

@@ -1,6 +1,6 @@
 import { routes } from '@yacht-delivery/contract';
 import { expect, test } from 'vitest';
-import { buildDelivery, buildPing } from '../../test/factories.ts';
+import { buildDelivery, buildPing, buildProof } from '../../test/factories.ts';
 import { FakeClock } from '../../test/fake-clock.ts';
 import { compileValidator } from './validation.ts';
 
@@ -56,6 +56,13 @@ test.each([
     'createDelivery',
     { ...delivery, gateLat: 43 },
     'gateLng must match gateLat: both numbers, both null or both absent',
+  ],
+  [
+    'submitProof',
+    buildProof(new FakeClock(), {
+      signature: { width: 1, height: 1, strokes: [Array(300_000).fill({})] },
+    }),
+    'signature.strokes must contain at most 10000 points, received 300000',
   ],
   ['updateDelivery', { driverId: id }, 'body must not contain the field "driverId"'],
   [
