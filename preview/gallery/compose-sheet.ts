@@ -3,8 +3,8 @@ import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 
 export interface CaptionedImage {
   path: string;
-  sceneName: string;
-  variantName: string;
+  title: string;
+  subtitle: string;
 }
 
 const FONT_FILE = createRequire(import.meta.url).resolve(
@@ -33,9 +33,9 @@ async function renderPhone(path: string, scale: number): Promise<Buffer> {
     .toBuffer();
 }
 
-function createCaption({ sceneName, variantName }: CaptionedImage, width: number) {
-  const escapedName = sceneName.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-  const text = `<span color="#0a1e33">${escapedName}</span>\n<span color="#475a6f">${variantName}</span>`;
+function createCaption({ title, subtitle }: CaptionedImage, width: number) {
+  const escapedTitle = title.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+  const text = `<span color="#0a1e33">${escapedTitle}</span>\n<span color="#475a6f">${subtitle}</span>`;
   return { text: { text, width, font: 'Inter SemiBold 14', fontfile: FONT_FILE, rgba: true } };
 }
 

@@ -22,7 +22,7 @@ export function convertToPixels({ x, y }: Point, { scale, offset }: Viewport): P
   return { x: x * scale + offset.x, y: y * scale + offset.y };
 }
 
-export function convertToMetres({ x, y }: Point, { scale, offset }: Viewport): Point {
+function convertToMetres({ x, y }: Point, { scale, offset }: Viewport): Point {
   return { x: (x - offset.x) / scale, y: (y - offset.y) / scale };
 }
 

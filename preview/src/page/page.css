@@ -1,7 +1,8 @@
 /* The colour variables are the app's tokens, set by PreviewPage. */
 .preview {
   display: grid;
-  grid-template-columns: 296px 426px minmax(340px, 860px);
+  --phone-scale: 1;
+  grid-template-columns: 296px calc(406px * var(--phone-scale) + 20px) minmax(340px, 860px);
   grid-template-rows: minmax(0, 1fr);
   justify-content: safe center;
   width: 100%;
@@ -31,7 +32,22 @@
 .simulators {
   overflow-y: auto;
 }
-@media (min-width: 1400px) {
+/* The app's window stays 390 x 844. Only its picture shrinks to fit a short screen. */
+@media (max-height: 884px) {
+  .preview {
+    --phone-scale: 0.86;
+  }
+  /* Scaling one layer leaves no seams between the app's views. */
+  .phone-frame {
+    will-change: transform;
+  }
+}
+@media (max-height: 764px) {
+  .preview {
+    --phone-scale: 0.74;
+  }
+}
+@media (min-width: 1400px), (min-width: 1260px) and (max-height: 764px) {
   .simulators {
     display: grid;
     grid-template: minmax(0, 1fr) / 1fr 1fr;
@@ -45,6 +61,8 @@
 }
 
 .phone-frame {
+  margin: calc(430px * (var(--phone-scale) - 1)) calc(203px * (var(--phone-scale) - 1));
+  scale: var(--phone-scale);
   position: relative;
   overflow: hidden;
   border: 8px solid #0a1422;

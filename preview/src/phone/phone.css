@@ -18,6 +18,11 @@ body > div[style*='safe-area-inset-top'] {
 [data-window='phone'] * {
   scrollbar-width: none;
 }
+/* A multiline TextInput grows with its text on a phone. */
+[data-window='phone'] textarea {
+  field-sizing: content;
+}
+
 [data-window='phone'] :is(input, textarea) {
   outline: none;
 }

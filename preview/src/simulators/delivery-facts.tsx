@@ -62,7 +62,8 @@ function Changes({ delivery }: { delivery: Delivery }) {
 
 export function DeliveryFacts({ delivery }: { delivery: Delivery }) {
   const { driver, trips, timeZone, deliveredAt, cancelledAt } = delivery;
-  const lastTrip = trips.at(-1);
+  // An arrival during a paused or failed trip says nothing about the next one.
+  const arrivedAt = delivery.state === 'assigned' ? null : trips.at(-1)?.arrivedAt;
   const etaAt = findOpenTrip(delivery)?.etaAt;
   const contactDetails = [driver?.phone, driver?.numberPlate].filter(Boolean);
   return (
@@ -76,9 +77,7 @@ export function DeliveryFacts({ delivery }: { delivery: Delivery }) {
         <Position delivery={delivery} />
       </Fact>
       {etaAt && <Fact name="ETA">{formatTime(etaAt, timeZone)}</Fact>}
-      {lastTrip?.arrivedAt && (
-        <Fact name="Arrived">{formatTime(lastTrip.arrivedAt, timeZone)}</Fact>
-      )}
+      {arrivedAt && <Fact name="Arrived">{formatTime(arrivedAt, timeZone)}</Fact>}
       {delivery.destinationVersion > 1 && (
         <Fact name="Changes">
           <Changes delivery={delivery} />
