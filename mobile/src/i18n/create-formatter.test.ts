@@ -52,6 +52,13 @@ test.each([
   expect(formatter.formatDay(instant, NOW_MS, 'Europe/Paris')).toBe(expectedLabel);
 });
 
+test.each([
+  ['2027-08-12T08:00:00Z', 'yesterday'],
+  ['2027-08-02T08:00:00Z', 'on 2 Aug'],
+])('phrases %s as "%s"', (instant, expectedPhrase) => {
+  expect(createTestFormatter().formatDayPhrase(instant, NOW_MS)).toBe(expectedPhrase);
+});
+
 test('writes day names in the language of the app', () => {
   expect(createTestFormatter({ language: 'fr' }).formatLongDate(NOW_MS)).toBe('Vendredi 13 août');
 });

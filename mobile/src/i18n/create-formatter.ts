@@ -62,6 +62,13 @@ export function createFormatter({ regionalSettings, language, t }: FormatterOpti
     return formatWords(instant, { weekday: 'short', day: 'numeric', month: 'short', timeZone });
   }
 
+  /** "today" or "on 14 Aug", to follow a verb. */
+  function formatDayPhrase(instant: Instant, nowMs: number): string {
+    const relativeKey = RELATIVE_DAY_KEYS.get(getDayOffset(instant, nowMs, phoneTimeZone));
+    const date = formatWords(instant, { day: 'numeric', month: 'short', timeZone: phoneTimeZone });
+    return relativeKey ? t(`dayPhrase.${relativeKey}`) : t('dayPhrase.date', { date });
+  }
+
   /** "Friday 13 August". */
   function formatLongDate(instant: Instant, timeZone = phoneTimeZone): string {
     return formatWords(instant, { weekday: 'long', day: 'numeric', month: 'long', timeZone });
@@ -93,6 +100,7 @@ export function createFormatter({ regionalSettings, language, t }: FormatterOpti
     formatTime,
     formatTimeWindow,
     formatDay,
+    formatDayPhrase,
     formatLongDate,
     formatNumber,
     formatDistance,

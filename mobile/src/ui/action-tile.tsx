@@ -40,7 +40,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BackButton, type BackButtonProps } from './back-button.tsx';
 import { Text } from './text.tsx';
 import { SPACING } from './tokens.ts';
+
+const MAX_HEADER_FONT_SCALE = 1.4;
+/** With less room than this, scaled with the text, `trailing` moves below the titles. */
+const MIN_TITLE_WIDTH = 100;
 
 interface BackHeaderProps {
   title: string;
@@ -15,16 +19,27 @@ interface BackHeaderProps {
 
 /** Pinned, so each text keeps to one line: the content must repeat whatever has to be read whole. */
 export function BackHeader({ title, subtitle, trailing, backKind, onBack }: BackHeaderProps) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_HEADER_FONT_SCALE);
   return (
     <View style={styles.header}>
       <BackButton kind={backKind} onPress={onBack} />
       <View style={styles.content}>
-        <View style={styles.titles}>
-          <Text role="heading" variant="headline" numberOfLines={1}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <Text
+            role="heading"
+            variant="headline"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" color="textMuted" numberOfLines={1}>
+            <Text
+              variant="secondary"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}
@@ -52,5 +67,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  titles: { flexGrow: 1, flexBasis: 110, minWidth: 0 },
+  titles: { flexGrow: 1, minWidth: 0 },
 });

@@ -11,7 +11,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
   if (count === 0) return null;
   return (
     <View aria-hidden style={[styles.badge, style]}>
-      <Text variant="caption" color="onPrimary" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="onPrimary" align="center" maxFontSizeMultiplier={1.1}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

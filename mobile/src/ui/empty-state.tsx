@@ -47,9 +47,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.md,
+    gap: SPACING.lg,
     padding: SPACING.lg,
   },
-  texts: { width: '100%', maxWidth: 340, gap: SPACING.sm, paddingTop: SPACING.md },
+  texts: { width: '100%', maxWidth: 340, gap: SPACING.sm, paddingTop: SPACING.sm },
   title: { fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
 });

@@ -36,7 +36,11 @@ export function ListRow({
 }: ListRowProps) {
   const content = (
     <>
-      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />}
+      {icon && (
+        <View style={note ? styles.topIcon : null}>
+          <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} />
+        </View>
+      )}
       {leading}
       <View style={styles.content}>
         <View style={styles.titles}>
@@ -83,6 +87,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
+  topIcon: { alignSelf: 'flex-start', paddingTop: 3 },
   note: { width: '100%' },
   titles: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -7,6 +7,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EdgeFade } from './edge-fade.tsx';
 import { createStyles } from './theme.ts';
 import { SPACING } from './tokens.ts';
 
@@ -62,6 +63,7 @@ export function Screen({
         { paddingBottom: bottomInset + SPACING.md },
       ]}
     >
+      {footerVariant === 'plain' && <EdgeFade />}
       {footer}
     </View>
   ) : null;
@@ -111,9 +113,14 @@ const useStyles = createStyles((colors) => ({
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: {
     gap: SPACING.sm,
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     backgroundColor: colors.background,
   },
-  footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  footerBar: {
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -1,11 +1,12 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, {
-  SlideInDown,
+  Easing,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconTile } from './icon-tile.tsx';
@@ -30,19 +31,29 @@ export function SheetPanel({ title, message, icon, iconTone, onClose, children }
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const offsetY = useSharedValue(0);
+  const offsetY = useSharedValue(useWindowDimensions().height);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isOverflowing = contentHeight > viewportHeight + 1;
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useAnnouncement(title);
 
+  // SlideInDown animates to a fixed position, which is stale once the keyboard opens during it.
+  useEffect(() => {
+    offsetY.set(withTiming(0, { duration: DURATION_MS.long, easing: Easing.out(Easing.poly(4)) }));
+  }, [offsetY]);
+
+  // A sheet ends with its field and its button, which the keyboard must not push out of view.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
-    <Animated.View
-      entering={SlideInDown.duration(DURATION_MS.medium)}
-      exiting={SlideOutDown.duration(DURATION_MS.medium)}
-      style={styles.container}
-    >
+    <Animated.View exiting={SlideOutDown.duration(DURATION_MS.medium)} style={styles.container}>
       <Animated.View
         role="dialog"
         aria-label={title}
@@ -50,6 +61,7 @@ export function SheetPanel({ title, message, icon, iconTone, onClose, children }
         style={[styles.panel, dragStyle]}
       >
         <ScrollView
+          ref={scrollRef}
           bounces={false}
           keyboardShouldPersistTaps="handled"
           onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}

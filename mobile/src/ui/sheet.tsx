@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { use, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { SetSheetContext } from './sheet-host.tsx';
 import type { SheetPanelProps } from './sheet-panel.tsx';
 
@@ -21,6 +22,7 @@ function SheetPortal(panelProps: SheetPanelProps) {
   const id = useId();
   const setSheet = use(SetSheetContext);
   if (!setSheet) throw new Error('Sheet must be rendered inside a SheetHost');
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => setSheet(id, panelProps), [setSheet, id, panelProps]);
   useLayoutEffect(() => () => setSheet(id, null), [setSheet, id]);
   return null;

@@ -2,8 +2,13 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useTheme } from './theme.ts';
 import { FONT_FAMILIES, MAX_FONT_SCALE, TYPOGRAPHY, type ColorName } from './tokens.ts';
 
+type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Large headings grow less, as the system's own do, and stay larger than body text at 200%. */
+const HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.65 };
+
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof TYPOGRAPHY;
+  variant?: TextVariant;
   color?: ColorName;
   /** Overrides the weight of `variant`. */
   weight?: keyof typeof FONT_FAMILIES;
@@ -24,7 +29,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[
         TYPOGRAPHY[variant],

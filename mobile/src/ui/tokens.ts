@@ -69,7 +69,7 @@ export const RADIUS = { tile: 14, control: 16, card: 20, sheet: 28, full: 999 } 
 
 export const SIZE = { touchTarget: 48, control: 56 } as const;
 
-export const DURATION_MS = { short: 160, medium: 260 } as const;
+export const DURATION_MS = { short: 160, medium: 260, long: 360 } as const;
 
 /** For controls that float over a map or a photo. */
 export const FLOATING_SHADOW = '0 2px 12px rgba(7, 17, 29, 0.22)';

@@ -4,7 +4,9 @@ import { useTheme } from './theme.ts';
 import { COLORS_BY_SCHEME, RADIUS } from './tokens.ts';
 
 // The scene always lies on the brand colour, so both themes share these.
-const { brand: GLASS, accent: SUN, onBrand: HULL, onBrandMuted: SHADE } = COLORS_BY_SCHEME.light;
+const { accent: SUN, onBrand: HULL, onBrandMuted: SHADE } = COLORS_BY_SCHEME.light;
+
+const GLASS = '#2B5C96';
 
 const STARS = [
   [42, 62, 1.3],

@@ -76,7 +76,7 @@ describe('notification taps', () => {
     notifications.tapNotification({ type: 'delivery_changed', deliveryId });
     await screen.findByText(ACCESS_NOTES);
 
-    notifications.tapNotification({ type: 'trip_reminder', deliveryId });
+    notifications.tapNotification({ type: 'delivery_changed', deliveryId });
     await pressButton('Back');
 
     expect(await findSelectedTab('Deliveries')).toBeOnTheScreen();

@@ -1,14 +1,12 @@
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
 import { BackButton } from '../../ui/back-button.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FieldError } from '../../ui/field-error.tsx';
-import { IconTile } from '../../ui/icon-tile.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { DURATION_MS, SIZE, SPACING } from '../../ui/tokens.ts';
+import { DURATION_MS, SPACING } from '../../ui/tokens.ts';
 import { useAndroidBack } from '../../ui/use-android-back.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { CodeInput } from './code-input.tsx';
@@ -43,15 +41,13 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         entering={FadeInRight.duration(DURATION_MS.medium)}
         style={[styles.form, styles.inset]}
       >
-        <IconTile icon={MailCheck} size={SIZE.control} />
         <View style={styles.intro}>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="display">
             {t('codeTitle')}
           </Text>
-          <View>
-            <Text color="textMuted">{t('codeSentTo')}</Text>
-            <Text variant="headline">{email}</Text>
-          </View>
+          <Text color="textMuted">
+            {t('codeSentTo')} <Text variant="headline">{email}</Text>
+          </Text>
         </View>
         <CodeInput
           label={t('code')}

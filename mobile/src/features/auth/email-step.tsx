@@ -74,7 +74,6 @@ export function EmailStep({ initialEmail, expiredSession, onContinue }: EmailSte
         <TextField
           label={t('email')}
           icon={Mail}
-          placeholder={t('emailPlaceholder')}
           value={text}
           error={isMalformed ? t('invalidEmail') : null}
           onChangeText={changeText}
@@ -93,7 +92,7 @@ export function EmailStep({ initialEmail, expiredSession, onContinue }: EmailSte
 function Intro({ title, message }: { title: string; message: string }) {
   return (
     <View style={styles.intro}>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+      <Text role="heading" variant="display">
         {title}
       </Text>
       <Text color="textMuted">{message}</Text>
@@ -120,7 +119,7 @@ function ExpiredSessionIntro({ email, unsentCount }: { email: string; unsentCoun
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xl, paddingHorizontal: 0 },
-  form: { gap: SPACING.lg, paddingHorizontal: SPACING.xl },
+  form: { gap: SPACING.lg, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.xl },
   intro: { gap: SPACING.sm },
   button: { marginHorizontal: SPACING.sm },
 });

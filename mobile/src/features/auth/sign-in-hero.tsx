@@ -18,7 +18,7 @@ export function BrandBar() {
     <View style={[styles.bar, { paddingTop: insets.top + SPACING.md }]}>
       <StatusBar style="light" />
       <Icon icon={Anchor} color="accent" size={22} />
-      <Text variant="headline" color="onBrand">
+      <Text variant="headline" color="onBrand" maxFontSizeMultiplier={1.3}>
         {t('appName')}
       </Text>
     </View>

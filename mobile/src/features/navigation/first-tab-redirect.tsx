@@ -1,5 +1,5 @@
 import { useGlobalSearchParams, useRouter } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useAccount } from '../runtime/use-account.ts';
 import { useStore } from '../runtime/use-store.ts';
 
@@ -9,10 +9,12 @@ export function FirstTabRedirect() {
   const { isAfterSignIn } = useGlobalSearchParams<{ isAfterSignIn?: string }>();
   const links = useStore(useAccount().links);
   const hasActiveLink = links?.some(({ status }) => status === 'active');
+  // The Deliveries tab keeps the parameter, and returning to that tab must not redirect again.
+  const hasDecidedRef = useRef(false);
 
   useEffect(() => {
-    if (!isAfterSignIn || hasActiveLink === undefined) return;
-    router.setParams({ isAfterSignIn: undefined });
+    if (!isAfterSignIn || hasActiveLink === undefined || hasDecidedRef.current) return;
+    hasDecidedRef.current = true;
     if (!hasActiveLink) router.navigate('/stores');
   }, [router, isAfterSignIn, hasActiveLink]);
 

@@ -5,7 +5,7 @@ import { CountBadge } from '../../ui/count-badge.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, useTheme } from '../../ui/theme.ts';
-import { RADIUS, SPACING } from '../../ui/tokens.ts';
+import { RADIUS } from '../../ui/tokens.ts';
 
 export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -21,7 +21,7 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
     <View
       role="tablist"
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}
     >
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options;
@@ -38,7 +38,10 @@ export function TabBar({ state, descriptors, emitter, navigateToTab, insets }: B
           >
             <View aria-hidden style={[styles.icon, isSelected && styles.selectedIcon]}>
               {options?.tabBarIcon?.({ focused: isSelected, color: colors[color], size: 22 })}
-              <CountBadge count={Number(options?.tabBarBadge ?? 0)} style={styles.badge} />
+              <CountBadge
+                count={Number(options?.tabBarBadge ?? 0)}
+                style={[styles.badge, options?.tabBarBadgeStyle]}
+              />
             </View>
             <Text
               variant="caption"
@@ -72,6 +75,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.full,
   },
   selectedIcon: { backgroundColor: colors.primaryMuted },
-  badge: { position: 'absolute', top: -4, left: 34 },
+  badge: { position: 'absolute', top: -3, left: 38 },
   label: { fontSize: 12, lineHeight: 16 },
 }));

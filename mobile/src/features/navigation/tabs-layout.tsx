@@ -3,6 +3,7 @@ import Package from 'lucide-react-native/icons/package';
 import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from '../../ui/theme.ts';
 import { useAccount } from '../runtime/use-account.ts';
 import { useStoreSelector } from '../runtime/use-store.ts';
 import { groupLinks } from '../stores/group-links.ts';
@@ -11,6 +12,7 @@ import { TabBar } from './tab-bar.tsx';
 
 export function TabsLayout() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { links, outboxSummary } = useAccount();
   const inviteCount = useStoreSelector(links, (value) => groupLinks(value ?? []).invites.length);
   const failedCount = useStoreSelector(outboxSummary, (summary) => summary.failedCount);
@@ -39,6 +41,7 @@ export function TabsLayout() {
             title: t('tabs.settings'),
             tabBarIcon: ({ color, size }) => <Settings color={color} size={size} />,
             tabBarBadge: failedCount,
+            tabBarBadgeStyle: { backgroundColor: colors.danger },
             tabBarAccessibilityLabel: t('tabs.settingsLabel', { count: failedCount }),
           }}
         />

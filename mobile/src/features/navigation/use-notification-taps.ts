@@ -1,7 +1,14 @@
-import { notificationDataSchema } from '@yacht-delivery/contract';
+import { notificationDataSchema, type NotificationData } from '@yacht-delivery/contract';
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
+import { getDeliveryPath } from '../deliveries/get-delivery-path.ts';
 import { useDevice } from '../runtime/runtime-context.tsx';
+
+/** Every other notification about a delivery opens Delivery detail. */
+const SCREEN_BY_TYPE: Partial<Record<NotificationData['type'], 'chat' | 'trip'>> = {
+  message: 'chat',
+  trip_reminder: 'trip',
+};
 
 /** Opens the screen of each tapped notification, including the one that launched the app. */
 export function useNotificationTaps(): void {
@@ -18,8 +25,8 @@ export function useNotificationTaps(): void {
         else router.navigate('/stores');
         return;
       }
-      const subpath = data.type === 'message' ? '/chat' : '';
-      router.navigate(`/deliveries/${data.deliveryId}${subpath}`, { withAnchor: true });
+      const path = getDeliveryPath(data.deliveryId, SCREEN_BY_TYPE[data.type]);
+      router.navigate(path, { withAnchor: true });
     }
 
     openScreen(notifications.consumeLaunchTap());

@@ -15,6 +15,7 @@ import { Button } from '../../ui/button.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
 import { FieldError } from '../../ui/field-error.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
+import { SPACING } from '../../ui/tokens.ts';
 import { usePendingAction } from '../../ui/use-pending-action.ts';
 import { useRuntime } from '../runtime/runtime-context.tsx';
 import { useAccount } from '../runtime/use-account.ts';
@@ -61,9 +62,10 @@ function UnsentWorkGuard({
         message={breakdown}
       />
       {summary.totalCount > summary.failedCount && <SendNowButton isPrimary />}
-      <View>
+      <View style={{ gap: SPACING.xs }}>
+        <Button label={t('common:cancel')} variant="secondary" onPress={onClose} />
+        {/* Last, so that a double tap lands on the next sheet's Cancel and not on its Erase. */}
         <Button label={t('unsentGuard.erase')} variant="plainDanger" onPress={onContinue} />
-        <Button label={t('common:cancel')} variant="plain" onPress={onClose} />
       </View>
     </Sheet>
   );

@@ -14,18 +14,10 @@ import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { getFailureReasonKey } from '../runtime/failure-reason.ts';
 import { useDevice } from '../runtime/runtime-context.tsx';
 import { useAccount } from '../runtime/use-account.ts';
 import { useDelivery } from '../runtime/use-delivery.ts';
-
-const REASON_KEYS: Partial<Record<string, 'chatClosed' | 'otherProof' | 'noAccess' | 'badPhoto'>> =
-  {
-    chat_read_only: 'chatClosed',
-    proof_exists: 'otherProof',
-    not_found: 'noAccess',
-    invalid_photo: 'badPhoto',
-    photo_missing: 'badPhoto',
-  };
 
 export function FailedItemCard({ item }: { item: FailedItem }) {
   const { t } = useTranslation(['settings', 'common']);
@@ -55,7 +47,7 @@ export function FailedItemCard({ item }: { item: FailedItem }) {
       <View style={styles.details}>
         {item.kind === 'message' && <Text numberOfLines={3}>{item.payload.body}</Text>}
         <Text variant="secondary" color="danger">
-          {t(`failed.reasons.${REASON_KEYS[item.failureCode] ?? 'other'}`)}
+          {t(getFailureReasonKey(item.failureCode))}
         </Text>
         {hasStorageFailed && <FieldError message={t('common:requestErrors.unexpected')} />}
       </View>

@@ -6,19 +6,23 @@ import { Card } from '../../ui/card.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { useAccount } from '../runtime/use-account.ts';
+import { useIsOnline } from '../runtime/use-is-online.ts';
 import { useStore } from '../runtime/use-store.ts';
 import { SendNowButton } from './send-now-button.tsx';
 import { useOutboxBreakdown } from './use-outbox-breakdown.ts';
+
+const MAX_ROUTINE_PING_COUNT = 10;
 
 export function OutboxCard() {
   const { t } = useTranslation('settings');
   const summary = useStore(useAccount().outboxSummary);
   const breakdown = useOutboxBreakdown(summary);
-  const { totalCount, failedCount } = summary;
+  const { totalCount, failedCount, pingCount } = summary;
   const isEmpty = totalCount === 0;
-  useAnnouncement(isEmpty ? t('outbox.allSent') : null);
+  // A running trip queues a ping every few seconds, and a button for each would shift the rows.
+  const isRoutineUpload =
+    useIsOnline() && totalCount === pingCount && pingCount <= MAX_ROUTINE_PING_COUNT;
 
   // Failed items have their own cards, and "Send now" does not resend them.
   if (!isEmpty && totalCount === failedCount) return null;
@@ -34,7 +38,7 @@ export function OutboxCard() {
         title={isEmpty ? t('outbox.allSent') : t('outbox.waiting', { count: totalCount })}
         subtitle={isEmpty ? t('outbox.nothingWaiting') : breakdown}
       />
-      {!isEmpty && (
+      {!isEmpty && !isRoutineUpload && (
         <View style={styles.actions}>
           <SendNowButton />
         </View>

@@ -1,4 +1,8 @@
-import { profileUpdateSchema, type DriverProfile } from '@yacht-delivery/contract';
+import {
+  formatPhoneNumber,
+  profileUpdateSchema,
+  type DriverProfile,
+} from '@yacht-delivery/contract';
 
 export type ProfileField = keyof DriverProfile;
 export type ProfileTexts = Record<ProfileField, string>;
@@ -9,7 +13,7 @@ export type ProfileErrors = Partial<
 export function getProfileTexts(profile: DriverProfile | null): ProfileTexts {
   return {
     displayName: profile?.displayName ?? '',
-    phone: profile?.phone ?? '',
+    phone: profile?.phone ? formatPhoneNumber(profile.phone) : '',
     numberPlate: profile?.numberPlate ?? '',
   };
 }

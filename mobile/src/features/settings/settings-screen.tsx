@@ -47,13 +47,12 @@ function ProfileCard() {
   const router = useRouter();
   const driver = useStore(useAccount().driver);
   if (!driver) return null;
-  const details = [driver.displayName, driver.numberPlate].filter(Boolean).join(' · ');
   return (
     <Card style={{ paddingVertical: SPACING.xs }}>
       <ListRow
         leading={<IconTile icon={User} shape="circle" />}
-        title={driver.email}
-        subtitle={details || t('profile.prompt')}
+        title={driver.displayName || driver.email}
+        subtitle={driver.displayName ? driver.email : t('profile.prompt')}
         hasChevron
         onPress={() => router.push('/profile')}
       />

@@ -15,7 +15,7 @@ import { useLinkUpdate } from './use-link-update.ts';
 
 export function InviteCard({ link, nowMs }: { link: SellerLink; nowMs: number }) {
   const { t } = useTranslation('stores');
-  const { formatDay } = useFormatter();
+  const { formatDayPhrase } = useFormatter();
   const { haptics } = useDevice();
   const { updateLink, pendingStatus, error } = useLinkUpdate(link.id);
   const { storeName } = link;
@@ -30,7 +30,7 @@ export function InviteCard({ link, nowMs }: { link: SellerLink; nowMs: number })
       <ListRow
         leading={<StoreAvatar storeName={storeName} tone="primary" />}
         title={storeName}
-        subtitle={t('invited', { day: formatDay(link.updatedAt, nowMs) })}
+        subtitle={t('invited', { day: formatDayPhrase(link.updatedAt, nowMs) })}
       />
       <ActionRow>
         <Button

@@ -38,7 +38,7 @@ export function ActiveLinkRow({ link, onPress }: Omit<LinkRowProps, 'nowMs'>) {
 
 export function RequestRow({ link, nowMs, onPress }: LinkRowProps) {
   const { t } = useTranslation('stores');
-  const day = useFormatter().formatDay(link.updatedAt, nowMs);
+  const day = useFormatter().formatDayPhrase(link.updatedAt, nowMs);
   const isPending = link.status === 'pending';
   return (
     <ListRow

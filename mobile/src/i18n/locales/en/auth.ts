@@ -2,13 +2,12 @@ export const auth = {
   headline: 'From the store\nto the berth',
   intro: 'Sign in with your email. We’ll send you a six-digit code.',
   email: 'Email',
-  emailPlaceholder: 'name@example.com',
   invalidEmail: 'Enter a full email address, like name@example.com.',
   sendCode: 'Send login code',
   sendFailure: {
     title: 'Can’t send login code, retry',
     unreachable: 'Check your signal or Wi-Fi first.',
-    server: 'The problem is on our side. It usually clears in a minute.',
+    server: 'The problem is on our side. Wait a minute first.',
   },
   sendLimit: {
     title: 'Too many codes requested',

@@ -11,6 +11,12 @@ export const common = {
   yesterday: 'Yesterday',
   today: 'Today',
   tomorrow: 'Tomorrow',
+  dayPhrase: {
+    yesterday: 'yesterday',
+    today: 'today',
+    tomorrow: 'tomorrow',
+    date: 'on {{date}}',
+  },
   berth: 'Berth',
   tender: 'Tender',
   requestErrors: {

@@ -2,7 +2,6 @@ export const auth = {
   headline: 'De la tienda\nal amarre',
   intro: 'Inicia sesión con tu correo. Te enviaremos un código de seis dígitos.',
   email: 'Correo electrónico',
-  emailPlaceholder: 'nombre@ejemplo.com',
   invalidEmail: 'Escribe un correo completo, como nombre@ejemplo.com.',
   sendCode: 'Enviar código',
   sendFailure: {

@@ -11,6 +11,12 @@ export const common = {
   yesterday: 'Ayer',
   today: 'Hoy',
   tomorrow: 'Mañana',
+  dayPhrase: {
+    yesterday: 'ayer',
+    today: 'hoy',
+    tomorrow: 'mañana',
+    date: 'el {{date}}',
+  },
   berth: 'Amarre',
   tender: 'Auxiliar',
   requestErrors: {

@@ -2,7 +2,6 @@ export const auth = {
   headline: 'De la boutique\njusqu’au quai',
   intro: 'Connectez-vous avec votre e-mail. Vous recevrez un code à six chiffres.',
   email: 'E-mail',
-  emailPlaceholder: 'nom@exemple.com',
   invalidEmail: 'Saisissez une adresse complète, comme nom@exemple.com.',
   sendCode: 'Recevoir le code',
   sendFailure: {

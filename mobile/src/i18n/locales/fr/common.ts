@@ -11,6 +11,12 @@ export const common = {
   yesterday: 'Hier',
   today: 'Aujourd’hui',
   tomorrow: 'Demain',
+  dayPhrase: {
+    yesterday: 'hier',
+    today: 'aujourd’hui',
+    tomorrow: 'demain',
+    date: 'le {{date}}',
+  },
   berth: 'Poste',
   tender: 'Annexe',
   requestErrors: {

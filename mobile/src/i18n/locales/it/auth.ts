@@ -2,7 +2,6 @@ export const auth = {
   headline: 'Dal negozio\nalla banchina',
   intro: 'Accedi con la tua email. Ti invieremo un codice di sei cifre.',
   email: 'Email',
-  emailPlaceholder: 'nome@esempio.com',
   invalidEmail: 'Inserisci un indirizzo completo, come nome@esempio.com.',
   sendCode: 'Invia il codice',
   sendFailure: {

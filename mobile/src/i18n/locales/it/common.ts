@@ -11,6 +11,12 @@ export const common = {
   yesterday: 'Ieri',
   today: 'Oggi',
   tomorrow: 'Domani',
+  dayPhrase: {
+    yesterday: 'ieri',
+    today: 'oggi',
+    tomorrow: 'domani',
+    date: 'il {{date}}',
+  },
   berth: 'Posto',
   tender: 'Tender',
   requestErrors: {
