@@ -62,7 +62,7 @@ export function MessageList({ ref, delivery, isReadOnly }: MessageListProps) {
       >
         <EmptyState
           icon={MessageCircle}
-          title={t('emptyTitle')}
+          title={t(delivery.messageCount > 0 ? 'notLoadedTitle' : 'emptyTitle')}
           message={isReadOnly ? undefined : message}
         />
         {offlineNotice}

@@ -63,12 +63,12 @@ function ChangesBanner({ delivery, summary }: ChangesProps) {
 }
 
 function ChangeList({ delivery, summary }: ChangesProps) {
-  const { t } = useTranslation(['deliveries', 'common']);
+  const { t } = useTranslation('deliveries');
   const { formatDayWindow } = useDayTimeFormatter(delivery.timeZone);
   const { previousDestination, previousWindow } = summary;
 
   function formatDestination({ handoverType, berth, marina }: Destination): string {
-    const name = `${t(`common:${handoverType}`)} ${berth}`;
+    const name = t(`changes.destination.${handoverType}`, { berth });
     return previousDestination?.marina === delivery.marina ? name : `${name}, ${marina}`;
   }
 
@@ -129,8 +129,8 @@ const useStyles = createStyles((colors) => ({
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   // The action keeps its own width beside the summary, and fills the line once it wraps.
-  summary: { flexGrow: 100, flexBasis: 220, minWidth: 0, flexDirection: 'row', gap: 10 },
-  texts: { flex: 1, gap: SPACING.xs },
+  summary: { flexGrow: 100, maxWidth: '100%', flexDirection: 'row', gap: 10 },
+  texts: { flexShrink: 1, gap: SPACING.xs },
   change: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   previous: { textDecorationLine: 'line-through' },
   current: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },

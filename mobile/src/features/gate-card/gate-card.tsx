@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getBerthLayout } from '../../ui/berth-layout.ts';
-import { Divider } from '../../ui/divider.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING, type ColorName } from '../../ui/tokens.ts';
 
-const BERTH_FONT_SIZES = { short: 84, medium: 64, long: 44, unbounded: 32 };
+const BERTH_FONT_SIZES = { short: 96, medium: 68, long: 44, unbounded: 32 };
+
+const MAX_LARGE_PLATE_LENGTH = 10;
+const NOTCH_RADIUS = 12;
 
 /** The values already read at arm's length, and more would split their words. */
 const MAX_VALUE_FONT_SCALE = 1.25;
@@ -31,7 +33,7 @@ export function GateCard({
   return (
     <View style={styles.card}>
       <View style={styles.destination}>
-        <Field label={`${berthLabel} · ${marina}`} color="onAccent">
+        <Field label={`${marina} · ${berthLabel}`} color="onAccent">
           <Value text={berth} fontSize={berthFontSize} color="onAccent" />
         </Field>
         <Field label={t('gateCard.yacht')} color="onAccent">
@@ -39,26 +41,30 @@ export function GateCard({
         </Field>
       </View>
       <View style={styles.identity}>
+        <View style={[styles.notch, { left: -NOTCH_RADIUS }]} />
+        <View style={[styles.notch, { right: -NOTCH_RADIUS }]} />
         <Field label={t('gateCard.driver')}>
-          {driver?.displayName ? <Value text={driver.displayName} fontSize={32} /> : missingValue}
+          {driver?.displayName ? <Value text={driver.displayName} fontSize={34} /> : missingValue}
         </Field>
         <Field label={t('gateCard.numberPlate')}>
-          {driver?.numberPlate ? (
-            <View style={styles.plate}>
-              <Value text={driver.numberPlate} fontSize={32} color="ink" />
-            </View>
-          ) : (
-            missingValue
-          )}
+          {driver?.numberPlate ? <NumberPlate text={driver.numberPlate} /> : missingValue}
         </Field>
-        <Divider />
         <Field label={t('seller')}>
-          <Value text={seller.storeName} fontSize={26} />
+          <Value text={seller.storeName} fontSize={28} />
         </Field>
         <Field label={t('gateCard.orderRef')}>
-          <Value text={orderRef} fontSize={26} />
+          <Value text={orderRef} fontSize={28} />
         </Field>
       </View>
+    </View>
+  );
+}
+
+function NumberPlate({ text }: { text: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.plate}>
+      <Value text={text} fontSize={text.length > MAX_LARGE_PLATE_LENGTH ? 28 : 38} color="ink" />
     </View>
   );
 }
@@ -100,14 +106,24 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  destination: { gap: SPACING.xs, padding: 20, backgroundColor: colors.accent },
-  identity: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md, padding: 20 },
+  destination: {
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: 20,
+    backgroundColor: colors.accent,
+  },
+  identity: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md, padding: SPACING.xl },
+  notch: {
+    position: 'absolute',
+    top: -NOTCH_RADIUS,
+    width: 2 * NOTCH_RADIUS,
+    height: 2 * NOTCH_RADIUS,
+    borderRadius: NOTCH_RADIUS,
+    backgroundColor: colors.background,
+  },
   plate: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
+    alignItems: 'center',
     marginTop: 6,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 6,
+    padding: SPACING.sm,
     borderWidth: 3,
     borderColor: colors.ink,
     borderRadius: SPACING.md,

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -8,7 +7,7 @@ import { DURATION_MS, RADIUS } from '../../../ui/tokens.ts';
 
 const MARK_SIZE = 72;
 
-// The delay lets the Hand over screen slide away first.
+// The delay lets the screen transition finish first.
 const TIMING = {
   animationDelay: DURATION_MS.medium,
   animationFillMode: 'backwards',
@@ -35,12 +34,10 @@ const RIPPLE_ANIMATION = {
   },
 };
 
-/** Animates on focus, because the state changes while Hand over still covers this screen. */
 export function DeliveredMark({ isAnimated }: { isAnimated: boolean }) {
   const styles = useStyles();
-  const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
-  const isPlaying = isAnimated && isFocused && !isMotionReduced;
+  const isPlaying = isAnimated && !isMotionReduced;
   return (
     <View>
       <Animated.View style={[styles.circle, styles.ripple, isPlaying && RIPPLE_ANIMATION]} />

@@ -8,6 +8,9 @@ import { useStoreSelector } from '../../runtime/use-store.ts';
 import { getDeliveryPath } from '../get-delivery-path.ts';
 import { findNextDelivery } from '../group-deliveries.ts';
 
+/** Longer names would wrap the pinned button over much of the screen. */
+const MAX_NAMES_LENGTH = 28;
+
 /** Leads to today's next delivery, or to the list when there is none. */
 export function NextDeliveryButton() {
   const { t } = useTranslation('deliveries');
@@ -17,11 +20,14 @@ export function NextDeliveryButton() {
     findNextDelivery([...deliveries.values()], nowMs),
   );
   if (!next) return <Button label={t('backToList')} onPress={() => router.dismissTo('/')} />;
+  const { id, yachtName, berth } = next;
+  const fullLabel = t('detail.next', { yachtName, berth });
   return (
     <Button
-      label={t('detail.next', { yachtName: next.yachtName, berth: next.berth })}
+      label={yachtName.length + berth.length > MAX_NAMES_LENGTH ? t('detail.nextShort') : fullLabel}
+      accessibilityLabel={fullLabel}
       trailingIcon={ArrowRight}
-      onPress={() => router.replace(getDeliveryPath(next.id))}
+      onPress={() => router.replace(getDeliveryPath(id))}
     />
   );
 }

@@ -55,7 +55,7 @@ function CancelledCard({ delivery, cancelledAt }: { delivery: DeliveryView; canc
   const router = useRouter();
   const { id, proof, proofStatus, timeZone } = delivery;
   const { formatDayTime } = useDayTimeFormatter(timeZone);
-  const cancellation = t('outcome.cancelledAt', { time: formatDayTime(cancelledAt) });
+  const time = formatDayTime(cancelledAt);
 
   if (proof) {
     return (
@@ -63,7 +63,7 @@ function CancelledCard({ delivery, cancelledAt }: { delivery: DeliveryView; canc
         mark={<IconTile icon={PackageCheck} tone="warning" shape="circle" size={MARK_SIZE} />}
         title={t('outcome.afterCancellation')}
         details={[
-          cancellation,
+          t('outcome.cancelledAt', { time }),
           t('outcome.handedOverAt', { time: formatDayTime(proof.capturedAt) }),
           t('outcome.afterCancellationMessage'),
         ]}
@@ -75,7 +75,7 @@ function CancelledCard({ delivery, cancelledAt }: { delivery: DeliveryView; canc
     <OutcomeLayout
       mark={<IconTile icon={Ban} tone="danger" shape="circle" size={MARK_SIZE} />}
       title={t('outcome.cancelled')}
-      details={canRecordHandover ? [cancellation, t('outcome.cancelledMessage')] : [cancellation]}
+      details={canRecordHandover ? [time, t('outcome.cancelledMessage')] : [time]}
     >
       {canRecordHandover && (
         <Button

@@ -1,4 +1,6 @@
+import { hasDiscrepancy } from '@yacht-delivery/contract';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
@@ -7,6 +9,7 @@ import { Card } from '../../../ui/card.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Pressable } from '../../../ui/pressable.tsx';
 import { Sheet } from '../../../ui/sheet.tsx';
+import { StatusPill } from '../../../ui/status-pill.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { createStyles } from '../../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../../ui/tokens.ts';
@@ -25,6 +28,7 @@ export function ProofCard({
   const { t } = useTranslation(['deliveries', 'common']);
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const discrepancyCount = receipt?.lines.filter(hasDiscrepancy).length ?? 0;
   return (
     <Card>
       {receipt && (
@@ -41,7 +45,16 @@ export function ProofCard({
           <View style={styles.frame} />
         </View>
       )}
-      <LabelledValue label={t('proof.signedBy')} value={signedName} />
+      <View style={styles.signer}>
+        <LabelledValue label={t('proof.signedBy')} value={signedName} />
+        {discrepancyCount > 0 && (
+          <StatusPill
+            tone="warning"
+            icon={TriangleAlert}
+            label={t('proof.discrepancies', { count: discrepancyCount })}
+          />
+        )}
+      </View>
       {hasDownloadFailed && (
         <Text variant="secondary" color="textMuted">
           {t('proof.downloadFailed')}
@@ -98,6 +111,13 @@ function ProofPhoto({ path }: { path: string | null }) {
 
 const useStyles = createStyles((colors) => ({
   images: { flexDirection: 'row', gap: SPACING.md },
+  signer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
   frame: {
     flex: 1,
     height: 132,

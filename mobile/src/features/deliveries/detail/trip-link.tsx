@@ -17,22 +17,25 @@ export function TripLink({ deliveryId }: { deliveryId: string }) {
   const styles = useStyles();
   const router = useRouter();
   const { formatDistance } = useFormatter();
-  const { icon, label, distanceM } = useSharingStatus(deliveryId);
+  const { tone, icon, label, distanceM } = useSharingStatus(deliveryId);
+  const isBlocked = tone === 'danger';
+  const statusColor = isBlocked ? 'danger' : 'accent';
+  const actionColor = isBlocked ? 'danger' : 'onBrand';
   return (
     <Pressable
       onPress={() => router.navigate(getDeliveryPath(deliveryId, 'trip'))}
-      style={styles.link}
+      style={[styles.link, isBlocked && styles.blocked]}
     >
-      <Icon icon={icon} color="accent" />
+      <Icon icon={icon} color={statusColor} />
       <View style={styles.texts}>
-        <Text variant="secondary" weight="semibold" color="accent" isTabular>
+        <Text variant="secondary" weight="semibold" color={statusColor} isTabular>
           {distanceM === null ? label : `${label} · ${formatDistance(distanceM)}`}
         </Text>
-        <Text variant="secondary" weight="semibold" color="onBrand">
+        <Text variant="secondary" weight="semibold" color={actionColor}>
           {t('detail.openMap')}
         </Text>
       </View>
-      <Icon icon={ChevronRight} color="onBrand" size={18} />
+      <Icon icon={ChevronRight} color={actionColor} size={18} />
     </Pressable>
   );
 }
@@ -49,6 +52,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.brand,
   },
+  blocked: { backgroundColor: colors.dangerMuted },
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -9,6 +9,7 @@ import { Card } from '../../../ui/card.tsx';
 import { useFormatter } from '../../../ui/formatter-context.tsx';
 import { Icon } from '../../../ui/icon.tsx';
 import { Pressable } from '../../../ui/pressable.tsx';
+import { StatusPill } from '../../../ui/status-pill.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { useSharingStatus } from '../../trip/use-sharing-status.ts';
@@ -20,18 +21,22 @@ export function ActiveTripCard({ delivery, nowMs }: { delivery: DeliveryView; no
   const router = useRouter();
   const { formatDistance, formatTimeWindow } = useFormatter();
   const { id, berth, handoverType, yachtName, marina, seller } = delivery;
-  const { icon, label, distanceM } = useSharingStatus(id);
+  const { tone, icon, label, distanceM } = useSharingStatus(id);
 
   return (
     <Card color="brand" style={styles.card}>
       <Pressable onPress={() => router.navigate(getDeliveryPath(id))} style={styles.summary}>
         <View style={styles.topLine}>
-          <View style={styles.status}>
-            <Icon icon={icon} color="accent" size={16} />
-            <Text variant="caption" color="accent">
-              {`${t('states.en_route')} · ${label}`}
-            </Text>
-          </View>
+          {tone === 'danger' ? (
+            <StatusPill tone={tone} icon={icon} label={label} />
+          ) : (
+            <View style={styles.status}>
+              <Icon icon={icon} color="accent" size={16} />
+              <Text variant="caption" color="accent">
+                {`${t('states.en_route')} · ${label}`}
+              </Text>
+            </View>
+          )}
           <Text variant="secondary" weight="semibold" color="onBrand" isTabular>
             {formatTimeWindow(delivery)}
           </Text>
@@ -41,12 +46,12 @@ export function ActiveTripCard({ delivery, nowMs }: { delivery: DeliveryView; no
           handoverType={handoverType}
           yachtName={yachtName}
           isOnBrand
-          maxLineCount={2}
+          maxLineCount={3}
         >
           <Text variant="secondary" color="onBrandMuted" numberOfLines={2} isTabular>
             {distanceM === null ? marina : `${marina} · ${formatDistance(distanceM)}`}
           </Text>
-          <Text variant="secondary" color="onBrandMuted" numberOfLines={1}>
+          <Text variant="secondary" color="onBrandMuted" numberOfLines={2}>
             {seller.storeName}
           </Text>
           <DeliveryFlags delivery={delivery} nowMs={nowMs} />

@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   yachtName: { flexGrow: 1 },
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
-  names: { flexGrow: 1, flexBasis: 124, minWidth: 0 },
+  names: { flexGrow: 1, flexBasis: 112, minWidth: 0 },
   status: { maxWidth: '100%', alignItems: 'flex-end', justifyContent: 'flex-end', gap: 3 },
 });

@@ -5,9 +5,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/button.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { SkeletonList } from '../../../ui/skeleton.tsx';
+import { SPACING } from '../../../ui/tokens.ts';
 import { useAccount } from '../../runtime/use-account.ts';
 import { useStore, useStoreSelector } from '../../runtime/use-store.ts';
 
@@ -45,7 +47,13 @@ function LoadFailure() {
       title={t('list.loadFailed')}
       message={t('list.loadFailedMessage')}
     >
-      <Button label={t('common:retry')} icon={RefreshCw} isBusy={isRetrying} onPress={retryLoad} />
+      <Button
+        label={t('common:retry')}
+        icon={RefreshCw}
+        isBusy={isRetrying}
+        onPress={retryLoad}
+        style={styles.action}
+      />
     </EmptyState>
   );
 }
@@ -63,8 +71,11 @@ function NoDeliveries() {
           label={t('list.openStores')}
           icon={Store}
           onPress={() => router.navigate('/stores')}
+          style={styles.action}
         />
       )}
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ action: { minWidth: 220, marginTop: SPACING.md } });

@@ -1,36 +1,17 @@
 import type { Delivery } from '@yacht-delivery/contract';
+import { searchItems } from '../search-items.ts';
 
 type SearchableDelivery = Pick<Delivery, 'yachtName' | 'berth' | 'marina' | 'orderRef'>;
-
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const BASE_LETTERS: Record<string, string> = {
-  æ: 'ae',
-  đ: 'd',
-  ı: 'i',
-  ł: 'l',
-  ø: 'o',
-  œ: 'oe',
-  ß: 'ss',
-};
-
-/** Drops case, accents, spaces and punctuation, so that "rp2041" finds "RP-2041". */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^a-z0-9]/gu, (character) => BASE_LETTERS[character] ?? character)
-    .replace(/[^\p{L}\p{N}]/gu, '');
-}
 
 /** The deliveries that contain every word of `query` in their yacht, berth, marina or reference. */
 export function searchDeliveries<Item extends SearchableDelivery>(
   deliveries: readonly Item[],
   query: string,
 ): readonly Item[] {
-  const terms = query.split(/\s+/).map(normalizeText).filter(Boolean);
-  if (terms.length === 0) return deliveries;
-  return deliveries.filter(({ yachtName, berth, marina, orderRef }) => {
-    const fields = [yachtName, berth, marina, orderRef].map(normalizeText);
-    return terms.every((term) => fields.some((field) => field.includes(term)));
-  });
+  return searchItems(deliveries, query, (item) => [
+    item.yachtName,
+    item.berth,
+    item.marina,
+    item.orderRef,
+  ]);
 }

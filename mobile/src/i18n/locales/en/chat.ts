@@ -5,6 +5,7 @@ export const chat = {
   statuses: { sent: 'Sent', queued: 'Waiting to send', failed: 'Not sent' },
   discard: 'Discard',
   emptyTitle: 'No messages yet',
+  notLoadedTitle: 'The messages haven’t loaded yet',
   emptyMessage: 'The crew of {{yachtName}} and {{storeName}} both read what you write here.',
   offline: 'Your messages will send when you’re back online.',
   readOnlyTitle: 'This chat has closed',

@@ -36,7 +36,8 @@ export const deliveries = {
     nothingToday: 'Nothing due today',
     nothingTodayHint: 'New deliveries appear here by themselves.',
     emptyTitle: 'No deliveries yet',
-    emptyMessage: 'Deliveries from your linked sellers will appear here.',
+    emptyMessage:
+      'Deliveries from your linked sellers will appear here as soon as they’re assigned to you.',
     openStores: 'Join a store',
     offline: 'Trips and handovers still work, and will send when you’re back online.',
     refreshFailed: 'Couldn’t refresh',
@@ -58,6 +59,7 @@ export const deliveries = {
     chat: 'Chat',
     openMap: 'Map',
     next: 'Next: {{yachtName}} · {{berth}}',
+    nextShort: 'Next delivery',
     accessNotes: 'Access notes',
     noRecipient: 'No name given',
     tenderTitle: 'Handover by tender',
@@ -77,6 +79,7 @@ export const deliveries = {
   changes: {
     moved: '{{yachtName}} has moved',
     edited: 'This delivery has changed',
+    destination: { berth: 'Berth {{berth}}', tender: 'Tender at {{berth}}' },
     fromTo: 'Was {{previous}}, now {{current}}',
     pin: 'The pin on the map is new.',
     gate: 'The gate has changed.',
@@ -116,6 +119,8 @@ export const deliveries = {
     photo: 'Handover photo',
     noPhoto: 'No photo',
     signedBy: 'Signed by',
+    discrepancies_one: '{{count, number}} item differs',
+    discrepancies_other: '{{count, number}} items differ',
     downloadFailed: 'Couldn’t load the photo and signature. They’re safe with the seller.',
   },
   call: {
@@ -143,7 +148,7 @@ export const deliveries = {
     numberPlate: 'Number plate',
     orderRef: 'Order reference',
     notSet: 'Not added yet',
-    incomplete: 'Security usually asks for your name and number plate.',
+    incomplete: 'Security will ask for your name and plate.',
     editProfile: 'Add your details',
   },
 };

@@ -5,6 +5,7 @@ export const chat = {
   statuses: { sent: 'Enviado', queued: 'Pendiente de envío', failed: 'Sin enviar' },
   discard: 'Descartar',
   emptyTitle: 'Aún no hay mensajes',
+  notLoadedTitle: 'Los mensajes aún no se han cargado',
   emptyMessage: 'La tripulación de {{yachtName}} y {{storeName}} leen lo que escribas aquí.',
   offline: 'Tus mensajes se enviarán al volver la conexión.',
   readOnlyTitle: 'Este chat está cerrado',

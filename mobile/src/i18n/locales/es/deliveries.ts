@@ -59,6 +59,7 @@ export const deliveries = {
     chat: 'Chat',
     openMap: 'Mapa',
     next: 'Siguiente: {{yachtName}} · {{berth}}',
+    nextShort: 'Siguiente entrega',
     accessNotes: 'Notas de acceso',
     noRecipient: 'Sin nombre',
     tenderTitle: 'Entrega a la auxiliar',
@@ -78,6 +79,7 @@ export const deliveries = {
   changes: {
     moved: '{{yachtName}} se ha movido',
     edited: 'Esta entrega ha cambiado',
+    destination: { berth: 'Amarre {{berth}}', tender: 'Auxiliar en {{berth}}' },
     fromTo: 'Antes {{previous}}, ahora {{current}}',
     pin: 'El punto del mapa es nuevo.',
     gate: 'El acceso ha cambiado.',
@@ -117,6 +119,8 @@ export const deliveries = {
     photo: 'Foto de la entrega',
     noPhoto: 'Sin foto',
     signedBy: 'Firmado por',
+    discrepancies_one: '{{count, number}} incidencia',
+    discrepancies_other: '{{count, number}} incidencias',
     downloadFailed: 'No se pudieron cargar la foto y la firma. El vendedor las tiene.',
   },
   call: {

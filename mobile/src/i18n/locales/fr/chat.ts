@@ -5,6 +5,7 @@ export const chat = {
   statuses: { sent: 'Envoyé', queued: 'En attente d’envoi', failed: 'Non envoyé' },
   discard: 'Supprimer',
   emptyTitle: 'Pas encore de message',
+  notLoadedTitle: 'Les messages ne sont pas encore chargés',
   emptyMessage: 'L’équipage de {{yachtName}} et {{storeName}} lisent ce que vous écrivez ici.',
   offline: 'Vos messages partiront au retour du réseau.',
   readOnlyTitle: 'Cette discussion est fermée',

@@ -58,6 +58,7 @@ export const deliveries = {
     chat: 'Discussion',
     openMap: 'Carte',
     next: 'Ensuite : {{yachtName}} · {{berth}}',
+    nextShort: 'Livraison suivante',
     accessNotes: 'Consignes d’accès',
     noRecipient: 'Nom non indiqué',
     tenderTitle: 'Remise par annexe',
@@ -77,6 +78,7 @@ export const deliveries = {
   changes: {
     moved: '{{yachtName}} a changé de place',
     edited: 'Cette livraison a changé',
+    destination: { berth: 'Poste {{berth}}', tender: 'Annexe : {{berth}}' },
     fromTo: 'Avant : {{previous}}. Maintenant : {{current}}',
     pin: 'Le repère sur la carte a changé.',
     gate: 'L’entrée a changé.',
@@ -117,6 +119,8 @@ export const deliveries = {
     photo: 'Photo de la remise',
     noPhoto: 'Pas de photo',
     signedBy: 'Signé par',
+    discrepancies_one: '{{count, number}} écart',
+    discrepancies_other: '{{count, number}} écarts',
     downloadFailed: 'Impossible de charger la photo et la signature. Le vendeur les a bien.',
   },
   call: {

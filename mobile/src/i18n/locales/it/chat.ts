@@ -5,6 +5,7 @@ export const chat = {
   statuses: { sent: 'Inviato', queued: 'In attesa di invio', failed: 'Non inviato' },
   discard: 'Elimina',
   emptyTitle: 'Ancora nessun messaggio',
+  notLoadedTitle: 'I messaggi non sono ancora caricati',
   emptyMessage: 'L’equipaggio di {{yachtName}} e {{storeName}} leggono ciò che scrivi qui.',
   offline: 'I tuoi messaggi partiranno quando torni online.',
   readOnlyTitle: 'Questa chat è chiusa',

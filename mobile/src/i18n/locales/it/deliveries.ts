@@ -59,6 +59,7 @@ export const deliveries = {
     chat: 'Chat',
     openMap: 'Mappa',
     next: 'Prossima: {{yachtName}} · {{berth}}',
+    nextShort: 'Prossima consegna',
     accessNotes: 'Note di accesso',
     noRecipient: 'Nome non indicato',
     tenderTitle: 'Consegna al tender',
@@ -78,6 +79,7 @@ export const deliveries = {
   changes: {
     moved: '{{yachtName}} si è spostato',
     edited: 'Questa consegna è cambiata',
+    destination: { berth: 'Posto {{berth}}', tender: 'Tender a {{berth}}' },
     fromTo: 'Prima {{previous}}, ora {{current}}',
     pin: 'Il punto sulla mappa è nuovo.',
     gate: 'L’ingresso è cambiato.',
@@ -117,6 +119,8 @@ export const deliveries = {
     photo: 'Foto della consegna',
     noPhoto: 'Nessuna foto',
     signedBy: 'Firmato da',
+    discrepancies_one: '{{count, number}} differenza',
+    discrepancies_other: '{{count, number}} differenze',
     downloadFailed: 'Impossibile caricare foto e firma. Il venditore le ha.',
   },
   call: {

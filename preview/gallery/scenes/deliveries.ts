@@ -1,0 +1,93 @@
+import { POSITIONS } from '../../automation/sample-data.ts';
+import { defineScene } from '../define-scene.ts';
+import { startTripInPlace } from '../steps/delivery-steps.ts';
+import { queueWorkOffline } from '../steps/queue-work.ts';
+
+defineScene('active trip', {
+  isMain: true,
+  phoneState: { position: POSITIONS.far },
+  prepareData: ({ world, day }) => world.updateDelivery(day.ladyMarlin, { berth: '31' }),
+  async drive(context) {
+    const { day, t, waitForText } = context;
+    await waitForText(day.aurora.yachtName);
+    await startTripInPlace(context, day.aurora);
+    await waitForText(t('trip:sharing.sharing'));
+    await context.page.getByText(t('deliveries:flags.unsent')).waitFor({ state: 'hidden' });
+  },
+});
+
+defineScene('three groups', {
+  async prepareData({ world, day }) {
+    await world.recordProof(day.aurora);
+    await world.cancelDelivery(day.ladyMarlin);
+  },
+  drive: ({ t, waitForText }) => waitForText(t('deliveries:list.done')),
+});
+
+defineScene('overdue, attempted and unread chat', {
+  isMain: true,
+  async prepareData({ world, day }) {
+    const window = { windowStart: world.getTime('07:30'), windowEnd: world.getTime('08:30') };
+    const overrides = { ...window, orderRef: 'RP-2038', yachtName: 'Halcyon', berth: 'Quai 3' };
+    const overdue = await world.createDelivery(day.riviera, 'aurora', overrides);
+    await world.recordFailedAttempt(overdue, 'recipient_absent');
+    await world.sendMessage(day.aurora, 'crew', 'Please use the port side.');
+    await world.sendMessage(day.aurora, 'seller', 'Bring the cool box back.');
+  },
+  drive: ({ t, waitForText }) => waitForText(t('deliveries:unreadMessages', { count: 2 })),
+});
+
+defineScene('offline with an unsent proof', {
+  async prepareData({ world, day }) {
+    await world.cancelDelivery(day.ladyMarlin);
+  },
+  async drive(context) {
+    await context.waitForText(context.day.aurora.yachtName);
+    await queueWorkOffline(context);
+    await context.waitForText(context.t('deliveries:flags.unsent'));
+  },
+});
+
+defineScene('all done today', {
+  async prepareData({ world, day }) {
+    for (const delivery of [day.aurora, day.blueHorizon, day.ladyMarlin]) {
+      await world.recordProof(delivery);
+    }
+  },
+  drive: ({ t, waitForText }) => waitForText(t('deliveries:list.allDone')),
+});
+
+defineScene('search', {
+  async drive({ page, t, tap, waitForText }) {
+    await tap(t('deliveries:search.label'));
+    await page.getByRole('searchbox').fill('vauban');
+    await waitForText('Port Vauban');
+  },
+});
+
+defineScene('search without a match', {
+  async drive({ page, t, tap, waitForText }) {
+    await tap(t('deliveries:search.label'));
+    await page.getByRole('searchbox').fill('Calypso');
+    await waitForText(t('deliveries:search.emptyTitle'));
+  },
+});
+
+defineScene('empty', {
+  isEmpty: true,
+  async drive({ t, tap, waitForText }) {
+    await waitForText(t('stores:request.title'));
+    await tap(t('common:tabs.deliveries'));
+    await waitForText(t('deliveries:list.emptyTitle'));
+  },
+});
+
+defineScene('loading', {
+  preparePhone: ({ page }) => page.route('**/sync', () => undefined),
+  drive: ({ page }) => page.getByRole('progressbar').first().waitFor(),
+});
+
+defineScene('first load failed', {
+  preparePhone: ({ page }) => page.route('**/sync', (route) => route.abort()),
+  drive: ({ t, waitForText }) => waitForText(t('deliveries:list.loadFailed')),
+});
