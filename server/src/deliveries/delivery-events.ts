@@ -30,10 +30,13 @@ export async function saveDelivery(
     .set((eb) => ({ ...columns, version: eb('version', '+', 1) }))
     .where('id', '=', delivery.id)
     .execute();
-  await publishDeliveryFrame(context, delivery, {
-    type: 'delivery.updated',
-    deliveryId: delivery.id,
-  });
+  // A trip that was started offline makes the delivery readable again after its link's removal.
+  const isReadableByDriver = delivery.isReadableByDriver || columns.state === 'en_route';
+  await publishDeliveryFrame(
+    context,
+    { ...delivery, isReadableByDriver },
+    { type: 'delivery.updated', deliveryId: delivery.id },
+  );
 }
 
 export async function enqueueDeliveryPush(

@@ -138,6 +138,15 @@ test("a removed driver's subscription lasts until the trip ends", async () => {
   ]);
 });
 
+test('a removed driver hears of a trip that was started offline', async () => {
+  const { delivery, sockets, removeLink, startTrip } = await createSubscribedScenario();
+  await removeLink();
+  await startTrip();
+  expect(await sockets.driver.waitForFrame('delivery.updated')).toMatchObject({
+    deliveryId: delivery.id,
+  });
+});
+
 test('an unsubscribed topic sends nothing more', async () => {
   const { seller, delivery, sockets, sendMessage } = await createSubscribedScenario();
   sockets.crew.send({ type: 'unsubscribe', topic: `delivery:${delivery.id}` });
