@@ -40,8 +40,8 @@ export function createRuntime({ device, apiUrl }: { device: DeviceServices; apiU
     apiUrl,
     network,
     clock,
-    onResponse: (response) => {
-      serverClock.recordDateHeader(response.headers.get('date'));
+    onResponse: (response, sentAtMs) => {
+      serverClock.recordDateHeader(response.headers.get('date'), sentAtMs);
       connection.set({ isOnline: true, lastSyncAt: serverClock.getTimestamp() });
     },
     onNetworkError: markOffline,

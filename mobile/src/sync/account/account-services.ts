@@ -26,6 +26,7 @@ export function createAccountServices(environment: AccountEnvironment, data: Acc
     snapshotCache,
     messageCache,
     retainedIds,
+    getTimestamp: serverClock.getTimestamp,
     reportError,
   });
   const localNotifications = createLocalNotifications({
@@ -47,12 +48,13 @@ export function createAccountServices(environment: AccountEnvironment, data: Acc
     sendItem: createItemSender({
       sendRequest,
       readPhoto: device.photoFiles.readBytes,
-      storeDelivery: (delivery) =>
-        outbox.runPriorityWrite(() => snapshotCache.storeDelivery(delivery)),
+      storeDelivery: snapshotCache.storeDelivery,
+      isPhotoOnServer: (id) => Boolean(snapshotCache.deliveries.get().get(id)?.proof?.photoUrl),
       storeMessage: synchronizer.storeMessage,
       fetchMessages: synchronizer.fetchMessages,
       onPingsAccepted: serverEvents.handlePingResult,
       onPhotoAccepted: data.receipts.storeSentProof,
+      reportError,
     }),
     onRejected: () => void synchronizer.fetchAll(),
     reportError,

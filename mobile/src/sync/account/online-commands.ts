@@ -36,6 +36,8 @@ export function createOnlineCommands(dependencies: OnlineCommandDependencies) {
       const result = await sendRequest(routes.updateDriver, { body });
       if (result.outcome === 'accepted') {
         await snapshotCache.driver.publish(result.data).catch(reportError);
+        // A snapshot that is in flight still has the old profile.
+        void fetchAll();
       }
       return result;
     },

@@ -27,6 +27,7 @@ function createAccount(
     deliveries,
     outbox,
     tracker,
+    onConfirmed: () => void runner.sendAllItems(),
     photoFiles,
     createPhotoPath: data.createPhotoPath,
     createUuid,
@@ -86,7 +87,11 @@ function createAccount(
 export async function openAccount(environment: AccountEnvironment, signedInDriver?: Driver) {
   const { device, client, reportError } = environment;
   const data = await loadAccountData(environment);
-  if (signedInDriver) await data.snapshotCache.driver.publish(signedInDriver).catch(reportError);
+  if (signedInDriver) {
+    await data.snapshotCache.driver.publish(signedInDriver).catch(reportError);
+    // Signing in never resumes tracking, even if the previous session could not store its stop.
+    await data.localTrip.publish(null).catch(reportError);
+  }
   const services = createAccountServices(environment, data);
   const account = createAccount(environment, data, services);
   await account.removeConfirmedDrafts().catch(reportError);

@@ -29,7 +29,7 @@ export function createOutboxCommands(dependencies: OutboxCommandDependencies) {
     },
     /** Resolves when every queue is empty or has failed again. */
     sendNow: async () => {
-      if (outbox.unreadableIds.get().length > 0) await outbox.load().catch(reportError);
+      await outbox.loadUnreadableItems();
       await runner.sendAllItems();
     },
     retryFailedItem: (itemId: string) =>

@@ -31,7 +31,7 @@ export async function runAccountServices(
   }
 
   function resumeNetworkWork(): void {
-    void runner.sendAllItems();
+    void outbox.loadUnreadableItems().then(runner.sendAllItems);
     if (!appState.isActive()) return;
     socket.send({ type: 'connect' });
     // The socket fetches too, but a network can block WebSockets and allow HTTP.

@@ -37,8 +37,10 @@ export function createServerEventHandlers(dependencies: ServerEventDependencies)
   }
 
   return {
-    handleFrame: async (frame: ServerFrame) =>
-      (await fetchForFrame(frame))?.outcome !== 'retryable',
+    handleFrame: async (frame: ServerFrame) => {
+      const outcome = (await fetchForFrame(frame))?.outcome;
+      return outcome !== 'retryable' && outcome !== 'unauthenticated';
+    },
 
     handlePush: async (data: unknown) => {
       const notification = notificationDataSchema.safeParse(data).data;

@@ -27,7 +27,8 @@ interface HttpClientDependencies {
   apiUrl: string;
   network: Pick<Network, 'fetch'>;
   clock: Clock;
-  onResponse: (response: HttpResponse) => void;
+  /** `sentAtMs` is phone time. */
+  onResponse: (response: HttpResponse, sentAtMs: number) => void;
   onNetworkError: () => void;
 }
 
@@ -42,11 +43,12 @@ export function createHttpClient(dependencies: HttpClientDependencies): HttpClie
     if (signal.aborted) abortRequest();
     signal.addEventListener('abort', abortRequest);
 
+    const sentAtMs = clock.getTimeMs();
     let response: HttpResponse | undefined;
     try {
       response = await network.fetch(apiUrl + path, { ...request, signal: controller.signal });
       const decoded = await decodeResponse(route, response);
-      onResponse(response);
+      onResponse(response, sentAtMs);
       if (decoded.isSuccess) return { outcome: 'accepted', data: decoded.data };
       const { status, code } = decoded;
       return { outcome: classifyErrorStatus(status), code, status };

@@ -36,3 +36,11 @@ test('keeps the offset when a response has no Date header', () => {
 
   expect(serverClock.getTimestamp()).toBe(TIMESTAMP);
 });
+
+test('keeps the offset when the Date header is old because the response was slow', () => {
+  const serverClock = createClockWithError(60_000);
+
+  serverClock.recordDateHeader(DATE_HEADER, SERVER_TIME_MS);
+
+  expect(serverClock.getTimeMs()).toBe(SERVER_TIME_MS + 60_000);
+});

@@ -4,8 +4,8 @@ import type { StorageDependencies } from '../storage/persistent-map.ts';
 import { createPersistentValue } from '../storage/persistent-value.ts';
 
 const NEGLIGIBLE_OFFSET_MS = 30_000;
-/** The Date header has 1 s resolution and arrives late, so smaller changes are noise. */
-const MIN_OFFSET_CHANGE_MS = 5_000;
+/** The Date header has 1 s resolution, so smaller differences are noise. */
+const OFFSET_TOLERANCE_MS = 5_000;
 
 /** The phone's clock, corrected by the latest response's Date header. */
 export interface ServerClock {
@@ -20,12 +20,20 @@ export function createServerClock(dependencies: StorageDependencies, clock: Cloc
   const convertPhoneTimeMs = (phoneTimeMs: number) => Math.floor(phoneTimeMs + getOffsetMs());
   const getTimeMs = () => convertPhoneTimeMs(clock.getTimeMs());
 
-  function recordDateHeader(dateHeader: string | null): void {
-    const measuredOffsetMs = Date.parse(dateHeader ?? '') - clock.getTimeMs();
-    if (Number.isNaN(measuredOffsetMs)) return;
+  /**
+   * The server wrote the header between `sentAtMs` (phone time) and now. A slow or suspended
+   * response says little about when, so an offset that fits that interval stays.
+   */
+  function recordDateHeader(dateHeader: string | null, sentAtMs = clock.getTimeMs()): void {
+    const serverTimeMs = Date.parse(dateHeader ?? '');
+    if (Number.isNaN(serverTimeMs)) return;
+    const isConsistent =
+      serverTimeMs > convertPhoneTimeMs(sentAtMs) - OFFSET_TOLERANCE_MS &&
+      serverTimeMs < getTimeMs() + OFFSET_TOLERANCE_MS;
+    if (isConsistent) return;
+    const measuredOffsetMs = serverTimeMs - clock.getTimeMs();
     const offsetMs = Math.abs(measuredOffsetMs) < NEGLIGIBLE_OFFSET_MS ? 0 : measuredOffsetMs;
-    if (Math.abs(offsetMs - getOffsetMs()) < MIN_OFFSET_CHANGE_MS) return;
-    offset.publish(offsetMs).catch(dependencies.reportError);
+    if (offsetMs !== getOffsetMs()) offset.publish(offsetMs).catch(dependencies.reportError);
   }
 
   return {

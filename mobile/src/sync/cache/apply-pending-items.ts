@@ -6,7 +6,12 @@ import {
   type TripStart,
 } from '@yacht-delivery/contract';
 import type { OutboxItem, StateChange } from '../outbox/outbox-item.ts';
-import { applyDeliveryEvent, completeDelivery, updateOpenTrip } from './delivery-transitions.ts';
+import {
+  applyDeliveryEvent,
+  completeDelivery,
+  endOpenTrip,
+  updateOpenTrip,
+} from './delivery-transitions.ts';
 
 function applyTripStart(
   delivery: Delivery,
@@ -42,8 +47,8 @@ function applyStateChange(delivery: Delivery, change: StateChange): Delivery {
     return { ...delivery, unacknowledgedChanges };
   }
   if (findOpenTrip(delivery)?.id !== change.tripId) return delivery;
-  const updated = updateOpenTrip(delivery, change.body);
-  return change.type === 'endTrip' ? applyDeliveryEvent(updated, 'endTrip') : updated;
+  const applyChange = change.type === 'endTrip' ? endOpenTrip : updateOpenTrip;
+  return applyChange(delivery, change.body);
 }
 
 function applyProof(delivery: Delivery, submission: ProofSubmission): Delivery {

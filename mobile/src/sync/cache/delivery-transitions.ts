@@ -16,6 +16,10 @@ export function updateOpenTrip(delivery: Delivery, update: Partial<Trip>): Deliv
   return { ...delivery, trips };
 }
 
+export function endOpenTrip(delivery: Delivery, end: Partial<Trip>): Delivery {
+  return applyDeliveryEvent(updateOpenTrip(delivery, end), 'endTrip');
+}
+
 /** Ends the open trip, if there is one, and moves `delivery` to a final state. */
 export function completeDelivery(
   delivery: Delivery,

@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 import { createPersistentMap, type StorageDependencies } from '../storage/persistent-map.ts';
 import { createPersistentValue } from '../storage/persistent-value.ts';
-import { completeDelivery } from './delivery-transitions.ts';
+import { completeDelivery, endOpenTrip } from './delivery-transitions.ts';
 
 export type SnapshotCache = ReturnType<typeof createSnapshotCache>;
 
@@ -53,6 +53,25 @@ export function createSnapshotCache(dependencies: StorageDependencies) {
     ]);
   }
 
+  /**
+   * The server lists every en_route delivery, even after its link is removed. So if `snapshot`
+   * omits one that was en_route before the request, its trip has ended, for an unknown reason.
+   */
+  function endUnlistedTrips(
+    snapshot: Snapshot,
+    beforeRequest: Iterable<Delivery>,
+    endedAt: string,
+  ) {
+    const isUnlisted = ({ id }: Delivery) =>
+      !snapshot.deliveries.some((listed) => listed.id === id);
+    // Each keeps its version, so that a response stored since the request is not replaced.
+    return storeDeliveries(
+      [...beforeRequest]
+        .filter((delivery) => delivery.state === 'en_route' && isUnlisted(delivery))
+        .map((delivery) => endOpenTrip(delivery, { endedAt, endReason: 'paused' })),
+    );
+  }
+
   function storeLink(link: SellerLink): Promise<void> {
     const otherLinks = (links.get() ?? []).filter(({ id }) => id !== link.id);
     return links.publish([...otherLinks, link]);
@@ -71,6 +90,7 @@ export function createSnapshotCache(dependencies: StorageDependencies) {
     deliveries: deliveries.entries,
     load: () => Promise.all([driver.load(), links.load(), deliveries.load()]),
     storeSnapshot,
+    endUnlistedTrips,
     storeDelivery: (delivery: Delivery) => storeDeliveries([delivery]),
     storeLink,
     markCancelled,

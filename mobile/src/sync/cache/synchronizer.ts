@@ -13,6 +13,7 @@ interface SynchronizerDependencies {
   snapshotCache: SnapshotCache;
   messageCache: MessageCache;
   retainedIds: Store<ReadonlySet<string>>;
+  getTimestamp: () => string;
   reportError: (error: unknown) => void;
 }
 
@@ -57,11 +58,14 @@ export function createSynchronizer(dependencies: SynchronizerDependencies) {
   });
 
   const fetchSnapshot = coalesceCalls(async (): Promise<ApiResult<null>> => {
+    const beforeRequest = snapshotCache.deliveries.get().values();
     const result = await sendRequest(routes.getSnapshot, {}, TIMEOUTS.largeBodyMs);
     if (result.outcome !== 'accepted') {
       if (loadStatus.get() === 'loading') loadStatus.set('failed');
       return result;
     }
+    const endedAt = dependencies.getTimestamp();
+    await snapshotCache.endUnlistedTrips(result.data, beforeRequest, endedAt).catch(reportError);
     await snapshotCache.storeSnapshot(result.data, retainedIds.get()).catch(reportError);
     const deliveryIds = new Set(snapshotCache.deliveries.get().keys());
     await messageCache.retainThreads(deliveryIds).catch(reportError);
@@ -80,7 +84,7 @@ export function createSynchronizer(dependencies: SynchronizerDependencies) {
     if (result.outcome === 'rejected') return fetchAll();
     if (result.outcome !== 'accepted') return result;
     await snapshotCache.storeDelivery(result.data).catch(reportError);
-    return ACCEPTED;
+    return fetchMissingMessages();
   }
 
   return { loadStatus, fetchAll, fetchDelivery, fetchMessages, storeMessage };

@@ -21,6 +21,7 @@ interface HandoverDependencies {
   deliveries: Store<DeliveryViews>;
   outbox: Outbox;
   tracker: Tracker;
+  onConfirmed: () => void;
   photoFiles: PhotoFiles;
   createPhotoPath: () => string;
   createUuid: () => string;
@@ -89,6 +90,8 @@ export function createHandoverCommands(dependencies: HandoverDependencies) {
     // This one write is the commit: the delivered state and the upload both derive from it.
     const payload = { proof, photoPath, isDataAccepted: false };
     await outbox.enqueue(deliveryId, { kind: 'proof', payload }, proofId);
+    // Stopping location also ends background execution, so the upload cannot wait for a backoff.
+    dependencies.onConfirmed();
     await drafts.remove([deliveryId]).catch(reportError);
     return 'confirmed';
   }

@@ -12,21 +12,30 @@ interface ItemSenderDependencies {
   sendRequest: SendRequest;
   readPhoto: PhotoFiles['readBytes'];
   storeDelivery: (delivery: Delivery) => Promise<void>;
+  isPhotoOnServer: (deliveryId: string) => boolean;
   storeMessage: (message: Message) => Promise<ApiResult<null>>;
   fetchMessages: (deliveryId: string) => Promise<ApiResult<null>>;
   onPingsAccepted: (deliveryId: string, result: PingBatchResult) => Promise<void>;
   onPhotoAccepted: (item: ItemOfKind<'proof'>) => Promise<void>;
+  reportError: (error: unknown) => void;
 }
 
+export type SendResult = ApiResult<unknown> | { outcome: 'acceptedButNotStored' };
+
 /** Sends one item, and stores the response before it resolves as accepted. */
-export type SendItem = (item: OutboxItem) => Promise<ApiResult<unknown>>;
+export type SendItem = (item: OutboxItem) => Promise<SendResult>;
 
 export function createItemSender(dependencies: ItemSenderDependencies): SendItem {
   const { sendRequest } = dependencies;
 
-  async function storeDeliveryResult(result: ApiResult<Delivery>) {
-    if (result.outcome === 'accepted') await dependencies.storeDelivery(result.data);
-    return result;
+  async function storeDeliveryResult(result: ApiResult<Delivery>): Promise<SendResult> {
+    try {
+      if (result.outcome === 'accepted') await dependencies.storeDelivery(result.data);
+      return result;
+    } catch (error) {
+      dependencies.reportError(error);
+      return { outcome: 'acceptedButNotStored' };
+    }
   }
 
   function sendStateChange({ deliveryId, payload }: ItemOfKind<'stateChange'>) {
@@ -71,16 +80,18 @@ export function createItemSender(dependencies: ItemSenderDependencies): SendItem
     return sendRequest(routes.submitProof, input, TIMEOUTS.largeBodyMs);
   }
 
-  async function sendPhoto(item: ItemOfKind<'proof'>): Promise<ApiResult<unknown>> {
+  async function sendPhoto(item: ItemOfKind<'proof'>): Promise<SendResult> {
     const body = await dependencies.readPhoto(item.payload.photoPath).catch(() => undefined);
     if (body === undefined) return { outcome: 'retryable', code: 'photo_unreadable', status: null };
+    // A repeated item can outlive its file.
+    if (body === null && dependencies.isPhotoOnServer(item.deliveryId)) return ACCEPTED;
     if (body === null) return { outcome: 'rejected', code: 'photo_missing', status: null };
     const query = { proofId: item.payload.proof.id };
     const input = { params: { id: item.deliveryId }, query, body };
     const result = await sendRequest(routes.uploadProofPhoto, input, TIMEOUTS.photoMs);
-    await storeDeliveryResult(result);
+    const sendResult = await storeDeliveryResult(result);
     if (result.outcome === 'accepted') await dependencies.onPhotoAccepted(item);
-    return result;
+    return sendResult;
   }
 
   return async (item) => {

@@ -51,6 +51,28 @@ test('drops the oldest pings to store a proof when storage is full', async () =>
   expect(outbox.items.get()).toMatchObject([newestPingItem, { kind: 'proof' }]);
 });
 
+test('drops no pings for a write that fails once', async () => {
+  const { outbox, storage } = await loadOutbox();
+  await enqueuePings(outbox, 1);
+  let writeCount = 0;
+  storage.setFailingWrites(() => writeCount++ === 0);
+
+  await outbox.enqueue(DELIVERY_ID, buildProofContent());
+
+  expect(outbox.items.get()).toMatchObject([{ kind: 'ping' }, { kind: 'proof' }]);
+});
+
+test('keeps an item that was settled in memory ahead of later items after a restart', async () => {
+  const { outbox, storage } = await loadOutbox();
+  await outbox.enqueue(DELIVERY_ID, buildMessageContent('first'));
+  await outbox.settleInMemory(outbox.items.get()[0].id, () => null);
+  await outbox.enqueue(DELIVERY_ID, buildMessageContent('second'));
+
+  const restarted = await loadOutbox(storage);
+
+  expect(restarted.outbox.items.get().map((item) => item.sequence)).toEqual([1, 2]);
+});
+
 test('keeps and reports an entry that does not parse', async () => {
   const { storage } = await loadOutbox();
   storage.store.set('outbox/corrupt', '{"schemaVersion":1,"val');

@@ -15,6 +15,9 @@ interface OutboxDependencies extends StorageDependencies {
   getTimestamp: () => string;
 }
 
+/** Receives the item as it is now, and returns null to remove it. */
+type ItemUpdate = (item: OutboxItem) => OutboxItem | null;
+
 export type Outbox = ReturnType<typeof createOutbox>;
 
 /** The persistent list of unsent writes. An item appears in `items` only after it is stored. */
@@ -24,8 +27,13 @@ export function createOutbox(dependencies: OutboxDependencies) {
     [...map.entries.get().values()].sort((first, second) => first.sequence - second.sequence),
   );
   const mutex = new Mutex();
+  // Never decreases, because storage can still hold an item that was settled in memory only.
+  let lastSequence = 0;
 
-  const getNextSequence = () => (items.get().at(-1)?.sequence ?? 0) + 1;
+  function getNextSequence(): number {
+    lastSequence = Math.max(lastSequence, items.get().at(-1)?.sequence ?? 0) + 1;
+    return lastSequence;
+  }
 
   /** Storage does not say why a write failed, so each failure frees the oldest pings. */
   async function writeWithEviction(write: () => Promise<void>): Promise<void> {
@@ -66,30 +74,53 @@ export function createOutbox(dependencies: OutboxDependencies) {
       : addItem(deliveryId, { kind: 'ping', payload: { tripId, pings: [ping] } });
   }
 
-  async function replaceItem(id: string, update: (item: OutboxItem) => OutboxItem | null) {
+  async function replaceItem(id: string, update: ItemUpdate): Promise<void> {
     const item = map.entries.get().get(id);
     if (!item) return;
     const updatedItem = update(item);
     await (updatedItem ? map.commit(id, updatedItem) : map.remove([id]));
   }
 
+  function replaceItemInMemory(id: string, update: ItemUpdate): void {
+    const item = map.entries.get().get(id);
+    if (!item) return;
+    lastSequence = Math.max(lastSequence, item.sequence);
+    map.setInMemory(id, update(item));
+  }
+
+  /** The first failure only repeats the write, so that a transient one costs no pings. */
   const runWrite = (write: () => Promise<void>) =>
-    mutex.runExclusive(() => writeWithEviction(write));
+    mutex.runExclusive(() => write().catch(() => writeWithEviction(write)));
 
   return {
     items,
     unreadableIds: map.unreadableIds,
     load: map.load,
+    /** Tries again to read the entries whose read failed. */
+    loadUnreadableItems: async () => {
+      if (map.unreadableIds.get().length > 0) await map.load().catch(dependencies.reportError);
+    },
     getNextSequence,
     /** Runs a write to another part of storage that matters more than old pings. */
-    runPriorityWrite: (write: () => Promise<void>) => write().catch(() => runWrite(write)),
+    runPriorityWrite: runWrite,
     enqueue: (deliveryId: string, content: OutboxContent, id?: string) =>
       runWrite(() => addItem(deliveryId, content, id)),
     enqueuePing: (deliveryId: string, tripId: string, ping: PingUpload) =>
       runWrite(() => addPing(deliveryId, tripId, ping)),
-    /** `update` receives the item as it is now, and returns null to remove it. */
-    update: (id: string, update: (item: OutboxItem) => OutboxItem | null) =>
-      runWrite(() => replaceItem(id, update)),
+    update: (id: string, update: ItemUpdate) => runWrite(() => replaceItem(id, update)),
+    /**
+     * Records the result of a send. It takes effect even if the write fails, so that a full store
+     * blocks no queue. The stored item is then sent again after a restart, which is safe.
+     */
+    settle: (id: string, update: ItemUpdate) =>
+      mutex.runExclusive(() =>
+        replaceItem(id, update).catch((error: unknown) => {
+          dependencies.reportError(error);
+          replaceItemInMemory(id, update);
+        }),
+      ),
+    settleInMemory: (id: string, update: ItemUpdate) =>
+      mutex.runExclusive(() => replaceItemInMemory(id, update)),
     remove: (ids: readonly string[]) => mutex.runExclusive(() => map.remove(ids)),
   };
 }

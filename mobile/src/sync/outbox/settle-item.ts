@@ -1,4 +1,5 @@
-import type { ApiFailure, ApiResult } from '../api/api-result.ts';
+import type { ApiFailure } from '../api/api-result.ts';
+import type { SendResult } from './item-sender.ts';
 import { getTripId, INITIAL_RETRY_STATE, type OutboxItem } from './outbox-item.ts';
 import type { Outbox } from './outbox.ts';
 import { getRetryDelayMs } from './send-schedule.ts';
@@ -19,7 +20,7 @@ function getRemainder(item: OutboxItem, sentItem: OutboxItem): OutboxItem | null
 }
 
 function postponeItem(outbox: Outbox, id: string, failure: ApiFailure, timeMs: number) {
-  return outbox.update(id, (item) => {
+  return outbox.settle(id, (item) => {
     const attempts = item.attempts + 1;
     const serverErrorCount = (failure.status ?? 0) >= 500 ? item.serverErrorCount + 1 : 0;
     const nextAttemptAt = timeMs + getRetryDelayMs(attempts);
@@ -34,7 +35,7 @@ function postponeItem(outbox: Outbox, id: string, failure: ApiFailure, timeMs: n
 async function rejectItem(outbox: Outbox, sentItem: OutboxItem, failureCode: string) {
   const isTripStart = sentItem.kind === 'stateChange' && sentItem.payload.type === 'startTrip';
   const isShownToDriver = isTripStart || sentItem.kind === 'message' || sentItem.kind === 'proof';
-  await outbox.update(sentItem.id, (item) =>
+  await outbox.settle(sentItem.id, (item) =>
     isShownToDriver ? { ...item, failureCode } : getRemainder(item, sentItem),
   );
   if (!isTripStart) return;
@@ -48,12 +49,15 @@ async function rejectItem(outbox: Outbox, sentItem: OutboxItem, failureCode: str
 export function settleItem(
   outbox: Outbox,
   sentItem: OutboxItem,
-  result: ApiResult<unknown>,
+  result: SendResult,
   timeMs: number,
 ): Promise<void> {
   switch (result.outcome) {
     case 'accepted':
-      return outbox.update(sentItem.id, (item) => getRemainder(item, sentItem));
+      return outbox.settle(sentItem.id, (item) => getRemainder(item, sentItem));
+    case 'acceptedButNotStored':
+      // After a restart, the stored item must stand in for the response that storage lacks.
+      return outbox.settleInMemory(sentItem.id, (item) => getRemainder(item, sentItem));
     case 'rejected':
       return rejectItem(outbox, sentItem, result.code);
     case 'retryable':

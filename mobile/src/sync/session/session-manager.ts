@@ -73,7 +73,11 @@ export function createSessionManager({ httpClient, loadSettings, ...shared }: Se
     publishSignedOut();
   }
 
-  async function finishErasing(driverId: string): Promise<void> {
+  /** Completes a sign-out, including one that a kill or a storage failure interrupted. */
+  async function finishErasing(): Promise<void> {
+    const sessionRecord = record.get();
+    if (sessionRecord?.status !== 'erasing') return;
+    const { driverId } = sessionRecord;
     await tokens.queueRevocation(driverId).catch(reportError);
     void sendRevocation();
     await eraseAccountData(device, driverId);
@@ -87,7 +91,7 @@ export function createSessionManager({ httpClient, loadSettings, ...shared }: Se
     await closeAccount();
     await record.publish({ ...sessionRecord, status: 'erasing' }).catch(reportError);
     publishSignedOut();
-    await finishErasing(sessionRecord.driverId).catch(reportError);
+    await finishErasing().catch(reportError);
   }
 
   async function restoreSession(): Promise<void> {
@@ -95,8 +99,8 @@ export function createSessionManager({ httpClient, loadSettings, ...shared }: Se
     const sessionRecord = record.get();
     if (sessionRecord?.status === 'active') return activateAccount(sessionRecord);
     await device.location.stopUpdates().catch(reportError);
-    if (sessionRecord?.status === 'erasing') await finishErasing(sessionRecord.driverId);
-    else await tokens.removeRefreshToken().catch(reportError);
+    await finishErasing();
+    await tokens.removeRefreshToken().catch(reportError);
     publishSignedOut();
   }
 
@@ -116,6 +120,7 @@ export function createSessionManager({ httpClient, loadSettings, ...shared }: Se
     const { id: driverId, email } = session.driver;
     const sessionRecord = { driverId, email, status: 'active', unsentCount: 0 } as const;
     await closeAccount();
+    await finishErasing();
     await tokens.writeRefreshToken(driverId, session.refreshToken);
     await record.publish(sessionRecord);
     await activateAccount(sessionRecord, session);

@@ -21,6 +21,8 @@ export interface PersistentMap<Value> {
   /** Publishes, then writes. For values that must take effect even if the write fails. */
   publish: (entries: [id: string, value: Value][]) => Promise<void>;
   remove: (ids: readonly string[]) => Promise<void>;
+  /** Replaces an entry, or hides it with null, and leaves the stored one for the next `load`. */
+  setInMemory: (id: string, value: Value | null) => void;
 }
 
 export function encodeEntry(value: unknown): string {
@@ -49,6 +51,12 @@ export function createPersistentMap<Value>(
     if (newEntries.length === 0) return;
     const map = new Map(entries.get());
     for (const [id, value] of newEntries) map.set(id, value);
+    entries.set(map);
+  }
+
+  function deleteEntries(ids: readonly string[]): void {
+    const map = new Map(entries.get());
+    for (const id of ids) map.delete(id);
     entries.set(map);
   }
 
@@ -86,9 +94,7 @@ export function createPersistentMap<Value>(
   async function removeEntries(ids: readonly string[]): Promise<void> {
     if (ids.length === 0) return;
     for (const id of ids) await storage.removeItem(prefix + id);
-    const map = new Map(entries.get());
-    for (const id of ids) map.delete(id);
-    entries.set(map);
+    deleteEntries(ids);
     if (unreadableIds.get().length > 0) {
       unreadableIds.set(unreadableIds.get().filter((id) => !ids.includes(id)));
     }
@@ -113,5 +119,6 @@ export function createPersistentMap<Value>(
       return mutex.runExclusive(() => saveEntries(newEntries.map(([id]) => id)));
     },
     remove: (ids) => mutex.runExclusive(() => removeEntries(ids)),
+    setInMemory: (id, value) => (value === null ? deleteEntries([id]) : setEntries([[id, value]])),
   };
 }

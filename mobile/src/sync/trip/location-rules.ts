@@ -41,6 +41,17 @@ export function shouldRecordPing(position: Position, lastPing: Position | null):
   return isDue || getDistanceM(lastPing, position) >= PING_DISTANCE_M;
 }
 
+/** Events can arrive out of order. A position from the future, as after a clock jump, never wins. */
+export function selectLatestPosition(
+  current: Position | null,
+  incoming: Position,
+  timeMs: number,
+): Position {
+  if (!current) return incoming;
+  const currentMs = Date.parse(current.recordedAt);
+  return Date.parse(incoming.recordedAt) < currentMs && currentMs <= timeMs ? current : incoming;
+}
+
 export function hasReachedDestination(position: Coordinates, destination: Destination): boolean {
   return [getBerthPoint(destination), getGatePoint(destination)].some(
     (point) => point !== null && getDistanceM(position, point) <= ARRIVAL_RADIUS_M,

@@ -11,6 +11,7 @@ import {
   convertFix,
   getLocationStatus,
   hasReachedDestination,
+  selectLatestPosition,
   shouldRecordPing,
   type Position,
 } from './location-rules.ts';
@@ -45,6 +46,8 @@ export function createTracker(dependencies: TrackerDependencies) {
   const { localTrip, deliveries, outbox, locationUpdates, serverClock, reportError } = dependencies;
   const tracking = createStore<Tracking | null>(null);
   const mutex = new Mutex();
+  /** The status in the latest queued update, so that a rejected update is not queued in a loop. */
+  let queuedStatus: LocationStatus | undefined;
 
   function findActiveTrip() {
     const local = localTrip.get();
@@ -65,16 +68,21 @@ export function createTracker(dependencies: TrackerDependencies) {
   async function publishTracking(active: ActiveTrip, newPosition?: Position): Promise<void> {
     const { local, trip } = active;
     const previous = tracking.get()?.tripId === trip.id ? tracking.get() : null;
-    const position = newPosition ?? previous?.position ?? local.lastPing;
-    const permission = dependencies.getPermission();
-    const locationStatus = getLocationStatus(permission, position, serverClock.getTimeMs());
-    if (previous?.position === position && previous.locationStatus === locationStatus) return;
+    const timeMs = serverClock.getTimeMs();
+    const knownPosition = previous ? previous.position : local.lastPing;
+    const position = newPosition
+      ? selectLatestPosition(knownPosition, newPosition, timeMs)
+      : knownPosition;
+    const locationStatus = getLocationStatus(dependencies.getPermission(), position, timeMs);
 
     const { id: tripId, startedAt } = trip;
-    tracking.set({ tripId, deliveryId: local.deliveryId, startedAt, position, locationStatus });
-    if (locationStatus !== trip.locationStatus) {
-      await enqueueChange(active, { type: 'updateTrip', tripId, body: { locationStatus } });
+    if (previous?.position !== position || previous.locationStatus !== locationStatus) {
+      tracking.set({ tripId, deliveryId: local.deliveryId, startedAt, position, locationStatus });
+      queuedStatus = undefined;
     }
+    if (locationStatus === trip.locationStatus || locationStatus === queuedStatus) return;
+    await enqueueChange(active, { type: 'updateTrip', tripId, body: { locationStatus } });
+    queuedStatus = locationStatus;
   }
 
   /** Makes location updates, `tracking` and the reported status match the deliveries. */
@@ -106,7 +114,7 @@ export function createTracker(dependencies: TrackerDependencies) {
     if (shouldRecordPing(position, local.lastPing)) {
       const lastPing = { id: dependencies.createUuid(), ...position };
       await outbox.enqueuePing(delivery.id, trip.id, lastPing);
-      await localTrip.publish({ ...local, lastPing });
+      await localTrip.publish({ ...local, lastPing }).catch(reportError);
     }
     if (trip.arrivedAt === null && hasReachedDestination(position, delivery)) {
       const body = { arrivedAt: position.recordedAt };
