@@ -35,6 +35,8 @@ export interface MapViewProps {
   colorScheme: 'light' | 'dark';
   /** Never called when the map fails to load: the platforms have no failure event. */
   onLoad: () => void;
+  /** The user moved the map, which then stops following until `recenter`. */
+  onPan?: () => void;
 }
 
 export interface Device extends DeviceServices {

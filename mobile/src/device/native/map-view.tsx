@@ -21,18 +21,20 @@ const DOTTED_PATTERN = Platform.OS === 'android' ? [1, 5 * PixelRatio.get()] : [
 /** A smaller accuracy circle is hidden behind the driver's marker. */
 const MIN_VISIBLE_ACCURACY_M = 25;
 
-function TripMap({ ref, berth, gate, driver, padding, colorScheme, onLoad }: MapViewProps) {
+function TripMap(props: MapViewProps) {
+  const { ref, berth, gate, driver, padding, colorScheme, onLoad, onPan } = props;
   const colors = COLORS_BY_SCHEME[colorScheme];
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<NativeMapView>(null);
   const isFollowingRef = useRef(true);
   const [isReady, setIsReady] = useState(false);
-  const [isLaidOut, setIsLaidOut] = useState(false);
+  // Each layout fits the frame again, because the screen's panel changes the map's height.
+  const [layoutCount, setLayoutCount] = useState(0);
   const framePoints = listFramePoints(berth, [gate, driver]);
 
   function fitFrame() {
     // Google Maps throws when it fits bounds before the view has a size.
-    if (!isReady || !isLaidOut || !isFollowingRef.current) return;
+    if (!isReady || layoutCount === 0 || !isFollowingRef.current) return;
     mapRef.current?.fitToCoordinates(framePoints, {
       edgePadding: EDGE_PADDING,
       animated: !isMotionReduced,
@@ -41,11 +43,12 @@ function TripMap({ ref, berth, gate, driver, padding, colorScheme, onLoad }: Map
 
   function stopFollowing() {
     isFollowingRef.current = false;
+    onPan?.();
   }
 
   const handleFrameChange = useEffectEvent(fitFrame);
   const frameKey = JSON.stringify([framePoints, padding]);
-  useEffect(() => handleFrameChange(), [frameKey, isReady, isLaidOut]);
+  useEffect(() => handleFrameChange(), [frameKey, isReady, layoutCount]);
 
   useImperativeHandle(ref, () => ({
     recenter() {
@@ -65,7 +68,7 @@ function TripMap({ ref, berth, gate, driver, padding, colorScheme, onLoad }: Map
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onLayout={() => setIsLaidOut(true)}
+      onLayout={() => setLayoutCount((count) => count + 1)}
       onMapReady={() => {
         setIsReady(true);
         // Apple Maps never calls `onMapLoaded`.
