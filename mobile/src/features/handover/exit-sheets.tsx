@@ -61,7 +61,6 @@ export function CancellationSheet({ delivery }: { delivery: Delivery }) {
       onClose={closeSheet}
     >
       <View style={styles.buttons}>
-        <Button label={t('cancelled.keep')} onPress={closeSheet} />
         <DiscardButton
           label={t('cancelled.discard')}
           deliveryId={delivery.id}
@@ -70,6 +69,8 @@ export function CancellationSheet({ delivery }: { delivery: Delivery }) {
             router.back();
           }}
         />
+        {/* The sheet opens unasked, so the safe answer lies where a tap on Confirm would land. */}
+        <Button label={t('cancelled.keep')} onPress={closeSheet} />
       </View>
     </Sheet>
   );

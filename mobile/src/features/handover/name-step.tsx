@@ -4,6 +4,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
+import { SectionHeader } from '../../ui/section-header.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { DeliveryChangesBanner } from '../deliveries/delivery-changes-banner.tsx';
 import { useAccount } from '../runtime/use-account.ts';
@@ -11,6 +12,9 @@ import { getTextError } from '../trip/get-text-error.ts';
 import { LinesSummary } from './lines-summary.tsx';
 import { StepScreen, StepTitle, type StepFrame } from './step-screen.tsx';
 import { useDraft, useDraftLines } from './use-draft.ts';
+
+/** A longer order is checked in the line editor, whose list is virtualized. */
+const MAX_ITEMIZED_LINE_COUNT = 20;
 
 interface NameStepProps {
   frame: StepFrame;
@@ -68,7 +72,12 @@ export function NameStep({ frame, onEditLines, onNext }: NameStepProps) {
         }
       />
       <DeliveryChangesBanner delivery={delivery} />
-      <LinesSummary lines={lines} onEdit={onEditLines} />
+      <SectionHeader title={t('name.goods')} />
+      <LinesSummary
+        lines={lines}
+        isItemized={lines.length <= MAX_ITEMIZED_LINE_COUNT}
+        onEdit={onEditLines}
+      />
     </StepScreen>
   );
 }

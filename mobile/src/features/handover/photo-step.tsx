@@ -2,13 +2,11 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
 import { ActionRow } from '../../ui/action-row.tsx';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
-import { RADIUS } from '../../ui/tokens.ts';
-import { useDevice } from '../runtime/runtime-context.tsx';
 import { CameraPage } from './camera-page.tsx';
+import { PhotoPreview } from './photo-preview.tsx';
 import { StepScreen, StepTitle, type StepFrame } from './step-screen.tsx';
 import { useDraft } from './use-draft.ts';
 
@@ -21,7 +19,6 @@ interface PhotoStepProps {
 
 export function PhotoStep({ frame, isPhotoMissing, onNext }: PhotoStepProps) {
   const { t } = useTranslation('handover');
-  const { photoFiles } = useDevice();
   const photoPath = useDraft(frame.delivery.id, (draft) => draft?.photoPath ?? null);
   // The draft keeps this photo until another one is saved.
   const [rejectedPath, setRejectedPath] = useState<string | null>(null);
@@ -41,7 +38,6 @@ export function PhotoStep({ frame, isPhotoMissing, onNext }: PhotoStepProps) {
     );
   }
 
-  const source = { uri: photoFiles.getUri(photoPath) };
   const footer = (
     <ActionRow>
       <Button
@@ -56,16 +52,7 @@ export function PhotoStep({ frame, isPhotoMissing, onNext }: PhotoStepProps) {
   return (
     <StepScreen frame={frame} footer={footer}>
       <StepTitle title={t('photo.reviewTitle')} hint={t('photo.reviewHint')} />
-      {/* The photo is shown whole, because a cropped edge could hide a guest. */}
-      <View accessible role="img" aria-label={t('photo.image')} style={styles.frame}>
-        <Image source={source} blurRadius={24} style={styles.image} />
-        <Image source={source} resizeMode="contain" style={styles.image} />
-      </View>
+      <PhotoPreview path={photoPath} />
     </StepScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.sheet },
-  image: { position: 'absolute', width: '100%', height: '100%' },
-});

@@ -1,4 +1,4 @@
-import type { Signature, SignatureStroke } from '@yacht-delivery/contract';
+import type { Signature } from '@yacht-delivery/contract';
 import Eraser from 'lucide-react-native/icons/eraser';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
@@ -20,7 +20,7 @@ const INK_WIDTH = 3;
 const MAX_PAD_FONT_SCALE = 1.4;
 
 interface SignaturePadProps {
-  initialStrokes: SignatureStroke[];
+  initialSignature: Signature | null;
   signedName: string;
   /** Confirm refused the signature as it is now. */
   isRejected: boolean;
@@ -30,27 +30,27 @@ interface SignaturePadProps {
 
 /** Messages are drawn over the pad, because resizing it would move the line under the ink. */
 export function SignaturePad(props: SignaturePadProps) {
-  const { initialStrokes, signedName, isRejected, onChange } = props;
+  const { initialSignature, signedName, isRejected, onChange } = props;
   const { t } = useTranslation('handover');
   const styles = useStyles();
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const { strokes, activeStroke, gesture, clearInk } = useSignatureStrokes(
-    initialStrokes,
+  const { signature, activeStroke, gesture, clearInk } = useSignatureStrokes(
+    initialSignature,
     size,
     onChange,
   );
   const isDrawing = activeStroke.length > 0;
-  const isBlank = strokes.length === 0 && !isDrawing;
+  const isBlank = signature === null;
 
   function getProblem() {
-    if (getRemainingPointCount(strokes) <= 0) return 'full';
+    if (signature && getRemainingPointCount(signature.strokes) <= 0) return 'full';
     if (!isRejected || isDrawing) return null;
     return isBlank ? 'blank' : 'tooShort';
   }
   const problem = getProblem();
 
   return (
-    <View style={[styles.pad, problem && styles.invalid]}>
+    <View testID="signature-pad" style={[styles.pad, problem && styles.invalid]}>
       <SignatureLine signedName={signedName} hasPlaceholder={isBlank} />
       <GestureDetector gesture={gesture}>
         <View
@@ -61,10 +61,18 @@ export function SignaturePad(props: SignaturePadProps) {
           onLayout={(event) => setSize(event.nativeEvent.layout)}
           style={StyleSheet.absoluteFill}
         >
-          <Svg width="100%" height="100%" pointerEvents="none">
-            <SignatureInk strokes={strokes} strokeWidth={INK_WIDTH} />
-            {isDrawing && <SignatureInk strokes={[activeStroke]} strokeWidth={INK_WIDTH} />}
-          </Svg>
+          {signature && (
+            <Svg
+              width="100%"
+              height="100%"
+              viewBox={`0 0 ${signature.width} ${signature.height}`}
+              preserveAspectRatio="xMidYMax meet"
+              pointerEvents="none"
+            >
+              <SignatureInk strokes={signature.strokes} strokeWidth={INK_WIDTH} />
+              {isDrawing && <SignatureInk strokes={[activeStroke]} strokeWidth={INK_WIDTH} />}
+            </Svg>
+          )}
         </View>
       </GestureDetector>
       <Pressable onPress={clearInk} style={styles.clear}>
@@ -125,7 +133,7 @@ function SignatureLine(props: { signedName: string; hasPlaceholder: boolean }) {
 const useStyles = createStyles((colors) => ({
   pad: {
     flexGrow: 1,
-    flexBasis: '45%',
+    flexBasis: '42%',
     overflow: 'hidden',
     borderWidth: 2,
     borderColor: colors.border,

@@ -1,4 +1,9 @@
-import { LIMITS, type SignaturePoint, type SignatureStroke } from '@yacht-delivery/contract';
+import {
+  LIMITS,
+  type Signature,
+  type SignaturePoint,
+  type SignatureStroke,
+} from '@yacht-delivery/contract';
 
 /** Closer points are the tremor of a resting finger. They would let a tap pass as a signature. */
 const MIN_POINT_DISTANCE = 1.5;
@@ -8,21 +13,37 @@ export interface Size {
   height: number;
 }
 
-function normalizeCoordinate(value: number, edge: number): number {
-  const maxValue = Math.min(Math.floor(edge), LIMITS.maxSignatureEdge);
-  return Math.min(Math.max(Math.round(value * 10) / 10, 0), maxValue);
+function clampValue(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
 }
 
-/** Clamps a touch to the pad, and rounds it to one decimal. */
-export function normalizePoint({ x, y }: SignaturePoint, padSize: Size): SignaturePoint {
-  return { x: normalizeCoordinate(x, padSize.width), y: normalizeCoordinate(y, padSize.height) };
+export function createBlankSignature(padSize: Size): Signature {
+  const getEdge = (edge: number) => clampValue(Math.floor(edge), 1, LIMITS.maxSignatureEdge);
+  return { width: getEdge(padSize.width), height: getEdge(padSize.height), strokes: [] };
+}
+
+/**
+ * Converts a touch on the pad to a point inside `signature`, rounded to one decimal. The pad can
+ * have changed size since the first stroke, and then fits the signature as `xMidYMax meet` does.
+ */
+export function convertTouch(
+  touch: SignaturePoint,
+  padSize: Size,
+  signature: Size,
+): SignaturePoint {
+  const { width, height } = signature;
+  const scale = Math.min(padSize.width / width, padSize.height / height) || 1;
+  const x = (touch.x - padSize.width / 2) / scale + width / 2;
+  const y = (touch.y - padSize.height) / scale + height;
+  return {
+    x: clampValue(Math.round(x * 10) / 10, 0, width),
+    y: clampValue(Math.round(y * 10) / 10, 0, height),
+  };
 }
 
 export function getRemainingPointCount(strokes: SignatureStroke[]): number {
-  return strokes.reduce<number>(
-    (count, stroke) => count - stroke.length,
-    LIMITS.maxSignaturePointCount,
-  );
+  const pointCount = strokes.reduce((count, stroke) => count + stroke.length, 0);
+  return LIMITS.maxSignaturePointCount - pointCount;
 }
 
 /** Returns `stroke` itself when it has `maxPointCount` points or `point` is too close to its end. */
@@ -45,12 +66,4 @@ export function getInkBounds(strokes: SignatureStroke[]) {
     bounds.bottom = Math.max(bounds.bottom, y);
   }
   return bounds;
-}
-
-/** The size includes ink that was drawn while the pad was larger, as before a text size change. */
-export function createSignature(strokes: SignatureStroke[], padSize: Size) {
-  const { right, bottom } = getInkBounds(strokes);
-  const getEdge = (padEdge: number, inkEdge: number) =>
-    Math.min(Math.ceil(Math.max(padEdge, inkEdge, 1)), LIMITS.maxSignatureEdge);
-  return { width: getEdge(padSize.width, right), height: getEdge(padSize.height, bottom), strokes };
 }

@@ -30,7 +30,7 @@ export function SignatureStep({ frame, onEditLines, onIncompleteStep }: Signatur
   const command = useCommand();
   const lines = useDraftLines(delivery);
   const signedName = useDraft(id, (draft) => draft?.signedName ?? '');
-  const [initialStrokes] = useState(() => account.drafts.get().get(id)?.signature?.strokes ?? []);
+  const [initialSignature] = useState(() => account.drafts.get().get(id)?.signature ?? null);
   const [isRejected, setIsRejected] = useState(false);
 
   function saveSignature(signature: Signature | null) {
@@ -70,7 +70,7 @@ export function SignatureStep({ frame, onEditLines, onIncompleteStep }: Signatur
         <LinesSummary lines={lines} onEdit={onEditLines} />
       </ScrollView>
       <SignaturePad
-        initialStrokes={initialStrokes}
+        initialSignature={initialSignature}
         signedName={signedName}
         isRejected={isRejected}
         onChange={saveSignature}

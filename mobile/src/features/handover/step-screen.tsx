@@ -123,7 +123,7 @@ export function StepTitle({ title, hint }: { title: string; hint: string }) {
       <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} numberOfLines={2}>
         {title}
       </Text>
-      <Text variant="secondary" color="textMuted">
+      <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.4} numberOfLines={3}>
         {hint}
       </Text>
     </View>

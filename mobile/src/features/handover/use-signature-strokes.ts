@@ -3,25 +3,26 @@ import { useRef, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import {
   appendPoint,
-  createSignature,
+  convertTouch,
+  createBlankSignature,
   getRemainingPointCount,
-  normalizePoint,
   type Size,
 } from './signature-points.ts';
 
 interface Ink {
-  strokes: SignatureStroke[];
+  /** The finished strokes. Null until the first touch, which fixes the signature's size. */
+  signature: Signature | null;
   /** The stroke under the finger. Empty between strokes. */
   activeStroke: SignatureStroke;
 }
 
 /** Collects the strokes of a pan gesture, and calls `onChange` after each one. */
 export function useSignatureStrokes(
-  initialStrokes: SignatureStroke[],
+  initialSignature: Signature | null,
   padSize: Size,
   onChange: (signature: Signature | null) => void,
 ) {
-  const [ink, setInk] = useState<Ink>({ strokes: initialStrokes, activeStroke: [] });
+  const [ink, setInk] = useState<Ink>({ signature: initialSignature, activeStroke: [] });
   // Several touch events can arrive between two renders.
   const latestInkRef = useRef(ink);
 
@@ -31,23 +32,22 @@ export function useSignatureStrokes(
   }
 
   function addPoint(touch: SignaturePoint) {
-    const { strokes, activeStroke } = latestInkRef.current;
-    const point = normalizePoint(touch, padSize);
-    const nextStroke = appendPoint(activeStroke, point, getRemainingPointCount(strokes));
-    if (nextStroke !== activeStroke) updateInk({ strokes, activeStroke: nextStroke });
+    const { activeStroke } = latestInkRef.current;
+    const signature = latestInkRef.current.signature ?? createBlankSignature(padSize);
+    const point = convertTouch(touch, padSize, signature);
+    const nextStroke = appendPoint(activeStroke, point, getRemainingPointCount(signature.strokes));
+    if (nextStroke !== activeStroke) updateInk({ signature, activeStroke: nextStroke });
   }
 
   function endStroke() {
-    const { activeStroke } = latestInkRef.current;
-    if (activeStroke.length === 0) return;
-    const strokes = [...latestInkRef.current.strokes, activeStroke];
-    updateInk({ strokes, activeStroke: [] });
-    onChange(createSignature(strokes, padSize));
+    const { signature, activeStroke } = latestInkRef.current;
+    if (!signature || activeStroke.length === 0) return;
+    commitSignature({ ...signature, strokes: [...signature.strokes, activeStroke] });
   }
 
-  function clearInk() {
-    updateInk({ strokes: [], activeStroke: [] });
-    onChange(null);
+  function commitSignature(signature: Signature | null) {
+    updateInk({ signature, activeStroke: [] });
+    onChange(signature);
   }
 
   const gesture = usePanGesture({
@@ -63,5 +63,5 @@ export function useSignatureStrokes(
     onFinalize: endStroke,
   });
 
-  return { ...ink, gesture, clearInk };
+  return { ...ink, gesture, clearInk: () => commitSignature(null) };
 }

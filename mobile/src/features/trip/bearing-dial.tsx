@@ -58,8 +58,7 @@ export function BearingDial({ size, position, berth, gate }: BearingDialProps) {
           return (
             <SvgText
               key={direction}
-              x={x}
-              y={y + 4}
+              transform={`translate(${x} ${y + 4})`}
               fill={direction === 'north' ? colors.onBrand : colors.onBrandMuted}
               fontFamily={FONT_FAMILIES.bold}
               fontSize={11}

@@ -1,5 +1,5 @@
 import type { Delivery } from '@yacht-delivery/contract';
-import Navigation2 from 'lucide-react-native/icons/navigation-2';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getBearingDeg, getBerthPoint, getDistanceM } from '../../sync/geometry.ts';
@@ -37,9 +37,9 @@ export function BerthDistance({ delivery, isInline }: { delivery: Delivery; isIn
       </Text>
       <View style={styles.direction}>
         <View style={{ transform: [{ rotate: `${Math.round(bearingDeg)}deg` }] }}>
-          <Icon icon={Navigation2} color="primary" size={14} strokeWidth={2.75} />
+          <Icon icon={ArrowUp} color="primary" size={16} strokeWidth={3} />
         </View>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" weight="regular" color="textMuted">
           {formatDirection('short')}
         </Text>
       </View>
@@ -48,7 +48,7 @@ export function BerthDistance({ delivery, isInline }: { delivery: Delivery; isIn
 }
 
 const styles = StyleSheet.create({
-  column: { alignItems: 'flex-end' },
+  column: { maxWidth: 104, alignItems: 'flex-end' },
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  direction: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  direction: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -11,9 +11,9 @@ import { BearingDial } from './bearing-dial.tsx';
 import { formatCoordinates } from './navigation-urls.ts';
 import { usePosition } from './use-position.ts';
 
-/** The width that a pair of coordinates and the view's padding need at the default text size. */
-const TEXT_COLUMN_WIDTH = 232;
-const DIAL_SIZE = { min: 120, max: 200 };
+/** Fits "-17.535000, -149.569600" at the default text size. */
+const COORDINATES_WIDTH = 196;
+const DIAL_SIZE = { min: 112, max: 200 };
 
 interface CoordinateViewProps {
   delivery: Delivery;
@@ -29,17 +29,17 @@ export function CoordinateView({ delivery, padding, reason }: CoordinateViewProp
   const position = usePosition(delivery.id);
   const berth = getBerthPoint(delivery);
   const gate = getGatePoint(delivery);
-  const dialSize = Math.min(width - TEXT_COLUMN_WIDTH * fontScale, DIAL_SIZE.max);
+  const columnWidth = COORDINATES_WIDTH * fontScale;
+  const dialSize = Math.min(width - columnWidth - 3 * SPACING.lg, DIAL_SIZE.max);
+  const hasDial = dialSize >= DIAL_SIZE.min;
   const berthLabel = `${t(`common:${delivery.handoverType}`)} ${delivery.berth}`;
 
   return (
     <View style={[styles.view, { paddingTop: padding.top, paddingBottom: padding.bottom }]}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.columns}>
-          {dialSize >= DIAL_SIZE.min && (
-            <BearingDial size={dialSize} position={position} berth={berth} gate={gate} />
-          )}
-          <View style={styles.points}>
+          {hasDial && <BearingDial size={dialSize} position={position} berth={berth} gate={gate} />}
+          <View style={[styles.points, { width: hasDial ? columnWidth : '100%' }]}>
             <PointRow color="accent" label={berthLabel} point={berth} />
             {gate && <PointRow color="surface" label={t('map.gate')} point={gate} />}
             <PointRow color="primary" label={t('map.you')} point={position} />
@@ -58,7 +58,7 @@ function PointRow(props: { color: ColorName; label: string; point: Coordinates |
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View accessible>
+    <View accessible style={styles.point}>
       <View style={styles.label}>
         <View style={[styles.dot, { backgroundColor: colors[props.color] }]} />
         <Text variant="caption" color="textMuted" numberOfLines={1}>
@@ -77,7 +77,7 @@ const useStyles = createStyles((colors) => ({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: SPACING.lg,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
@@ -87,8 +87,15 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACING.lg,
   },
-  points: { flexShrink: 1, gap: SPACING.md },
-  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  points: { gap: 10 },
+  // One line where the column is wide enough, and two beside the dial.
+  point: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  label: { minWidth: 90, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: {
     width: 12,
     height: 12,

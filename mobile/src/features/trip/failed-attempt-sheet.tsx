@@ -11,6 +11,7 @@ import ShieldBan from 'lucide-react-native/icons/shield-ban';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import { ChoiceGroup, ChoiceRow } from '../../ui/choice-row.tsx';
 import { FieldError } from '../../ui/field-error.tsx';
@@ -73,7 +74,10 @@ function FailedAttemptForm({ deliveryId, initialValues, onChange }: FailedAttemp
   const command = useCommand();
   const [values, setValues] = useState(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
   const { reason, note } = values;
+  // The other reasons make way for the keyboard, which would otherwise cover the note.
+  const options = isTyping && reason ? [reason] : failureReasonSchema.options;
   const noteError = getTextError(reason === 'other' ? noteSchema.min(1) : noteSchema, note);
   const isNoteErrorShown = noteError && (isSubmitted || noteError.kind === 'tooLong');
 
@@ -92,13 +96,16 @@ function FailedAttemptForm({ deliveryId, initialValues, onChange }: FailedAttemp
   return (
     <>
       <ChoiceGroup>
-        {failureReasonSchema.options.map((option) => (
+        {options.map((option) => (
           <ChoiceRow
             key={option}
             icon={REASON_ICONS[option]}
             label={t(`failure.reasons.${option}`)}
             isSelected={option === reason}
-            onPress={() => updateValues({ reason: option })}
+            onPress={() => {
+              Keyboard.dismiss();
+              updateValues({ reason: option });
+            }}
           />
         ))}
       </ChoiceGroup>
@@ -108,6 +115,8 @@ function FailedAttemptForm({ deliveryId, initialValues, onChange }: FailedAttemp
           label={t(reason === 'other' ? 'failure.note' : 'failure.optionalNote')}
           value={note}
           onChangeText={(text) => updateValues({ note: text })}
+          onFocus={() => setIsTyping(true)}
+          onBlur={() => setIsTyping(false)}
           returnKeyType="done"
           error={
             isNoteErrorShown

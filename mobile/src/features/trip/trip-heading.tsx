@@ -8,13 +8,12 @@ import { getBerthLayout } from '../../ui/berth-layout.ts';
 import { useFormatter } from '../../ui/formatter-context.tsx';
 import { StatusPill } from '../../ui/status-pill.tsx';
 import { Text } from '../../ui/text.tsx';
-import { SPACING } from '../../ui/tokens.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { useCurrentTimeMs } from '../runtime/use-current-time.ts';
 import { BerthDistance } from './berth-distance.tsx';
 
 /** The distance gets a column of its own only where the names still fit beside it. */
-const MIN_THREE_COLUMN_WIDTH = 385;
+const MIN_THREE_COLUMN_WIDTH = 386;
 const MAX_THREE_COLUMN_NAME_LENGTH = 12;
 
 export function TripHeading({ delivery }: { delivery: Delivery }) {
@@ -76,7 +75,7 @@ function TripTiming({ delivery }: { delivery: Delivery }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
   names: { flex: 1 },
   arrival: { alignItems: 'flex-start', paddingVertical: 2 },
 });

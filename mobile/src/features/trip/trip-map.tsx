@@ -37,6 +37,7 @@ function OnlineMap({ MapView, ...props }: TripMapProps & { MapView: ComponentTyp
   const mapRef = useRef<MapHandle>(null);
   const position = usePosition(delivery.id);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'timedOut'>('loading');
+  const [isPanned, setIsPanned] = useState(false);
   const gatePoint = getGatePoint(delivery);
 
   useEffect(() => {
@@ -57,16 +58,21 @@ function OnlineMap({ MapView, ...props }: TripMapProps & { MapView: ComponentTyp
           padding={padding}
           colorScheme={scheme}
           onLoad={() => setStatus('loaded')}
+          onPan={() => setIsPanned(true)}
         />
       </View>
       {status === 'timedOut' && <CoordinateView {...props} reason="timeout" />}
-      {status === 'loaded' && (
+      {/* While the map follows the driver, the button would only cover a pin. */}
+      {isPanned && status !== 'timedOut' && (
         <View style={[styles.recenter, { bottom: padding.bottom + SPACING.md }]}>
           <IconButton
             icon={LocateFixed}
             variant="floating"
             label={t('map.recenter')}
-            onPress={() => mapRef.current?.recenter()}
+            onPress={() => {
+              mapRef.current?.recenter();
+              setIsPanned(false);
+            }}
           />
         </View>
       )}

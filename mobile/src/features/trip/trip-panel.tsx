@@ -43,7 +43,7 @@ export function TripPanel(props: { delivery: DeliveryView; onResume: () => void 
         {isExpanded && <DetailLink delivery={delivery} />}
         {!hasPinnedActions && endActions}
       </ScrollView>
-      <View style={styles.footer}>
+      <View style={[styles.footer, !hasPinnedActions && styles.footerBar]}>
         {hasPinnedActions && tools}
         <View style={styles.buttons}>
           <Button
@@ -84,6 +84,7 @@ const useStyles = createStyles((colors) => ({
   scroll: { flexGrow: 0, marginTop: SPACING.xl },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.md, paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
+  footerBar: { borderTopWidth: 1, borderTopColor: colors.border },
   buttons: { gap: SPACING.xs },
   link: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DeliveryView } from '../../sync/cache/delivery-views.ts';
 import { createStyles } from '../../ui/theme.ts';
@@ -13,8 +13,8 @@ import { TripTopBar } from './trip-top-bar.tsx';
 import { useReturnToDetail } from './use-return-to-detail.ts';
 import { useStartTrip } from './use-start-trip.tsx';
 
-/** The share of the window that stays free for the map, however much the panel has to show. */
-const MIN_MAP_FRACTION = 0.2;
+/** What stays free for the map below the top bar, however much the panel has to show. */
+const MIN_MAP_HEIGHT = 176;
 
 export function TripScreen() {
   const delivery = useRouteDelivery();
@@ -24,8 +24,8 @@ export function TripScreen() {
 function Trip({ delivery }: { delivery: DeliveryView }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const [topBarHeight, setTopBarHeight] = useState(insets.top + SIZE.touchTarget + SPACING.md);
+  const [topBarHeight, setTopBarHeight] = useState(SIZE.touchTarget + SPACING.md);
+  const padding = { top: insets.top + topBarHeight, bottom: RADIUS.sheet };
   const { requestStart, isStarting, sheets } = useStartTrip();
   // Resuming pauses the trip and starts another, so the delivery is briefly assigned.
   const isEnded = (delivery.state === 'assigned' && !isStarting) || delivery.proof !== null;
@@ -36,12 +36,12 @@ function Trip({ delivery }: { delivery: DeliveryView }) {
       <View
         pointerEvents="box-none"
         onLayout={(event) => setTopBarHeight(event.nativeEvent.layout.height)}
-        style={[styles.topBar, { paddingTop: insets.top + SPACING.xs }]}
+        style={[styles.topBar, { top: insets.top }]}
       >
         <TripTopBar delivery={delivery} />
       </View>
-      <View style={[styles.map, { flexBasis: topBarHeight + height * MIN_MAP_FRACTION }]}>
-        <TripMap delivery={delivery} padding={{ top: topBarHeight, bottom: RADIUS.sheet }} />
+      <View style={[styles.map, { flexBasis: padding.top + MIN_MAP_HEIGHT }]}>
+        <TripMap delivery={delivery} padding={padding} />
       </View>
       <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
         {delivery.state === 'cancelled' ? (
@@ -60,10 +60,10 @@ const useStyles = createStyles((colors) => ({
   topBar: {
     position: 'absolute',
     zIndex: 1,
-    top: 0,
     left: 0,
     right: 0,
     paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
   // The map continues behind the panel's rounded corners.

@@ -25,7 +25,7 @@ export const handover = {
     denied: {
       title: 'Allow the camera',
       message:
-        'A photo of the goods is part of your proof of delivery. The app uses the camera for nothing else.',
+        'Your proof of delivery needs a photo of the goods. The camera is used for nothing else.',
       action: 'Allow camera',
     },
     failed: {
@@ -38,6 +38,7 @@ export const handover = {
     hint: 'Check the goods together before they sign.',
     label: 'Recipient’s name',
     suggestion: 'From the order. Change it if someone else signs.',
+    goods: 'Goods',
     continue: 'Continue',
     errors: {
       empty: 'Enter the name of the person who signs.',
@@ -48,7 +49,8 @@ export const handover = {
   lines: {
     asOrdered_one: '{{formattedCount}} item as ordered',
     asOrdered_other: '{{formattedCount}} items as ordered',
-    noneAsOrdered: 'Not as ordered',
+    partlyAsOrdered_one: '{{formattedCount}} of {{total}} as ordered',
+    partlyAsOrdered_other: '{{formattedCount}} of {{total}} as ordered',
     change: 'Change',
     changeLabel: 'Change delivered items',
     title: 'Anything not as ordered?',

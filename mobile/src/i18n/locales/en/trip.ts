@@ -107,7 +107,7 @@ export const trip = {
     title: 'Let the crew see you coming',
     message:
       'This app collects your location to show your progress during a trip, even when the app is closed or not in use.',
-    audience: 'Only this delivery’s crew and seller see it.',
+    audience: 'Only the crew and the seller see it.',
     duration: 'It stops when you hand over or pause.',
     instruction: {
       ios: 'Next, choose “Change to Always Allow”.',
@@ -118,7 +118,7 @@ export const trip = {
   whileUsing: {
     title: 'The crew will see gaps',
     message:
-      'Location is allowed only while you use this app, so your position may stop updating when you lock the phone or open a map app.',
+      'Location is allowed only while you use this app, so your position may freeze when you lock the phone or open a map app.',
     start: 'Start trip',
   },
   secondTrip: {

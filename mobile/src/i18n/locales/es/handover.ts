@@ -38,6 +38,7 @@ export const handover = {
     hint: 'Revisad juntos la mercancía antes de firmar.',
     label: 'Nombre de quien recibe',
     suggestion: 'Viene del pedido. Cámbialo si firma otra persona.',
+    goods: 'Mercancía',
     continue: 'Continuar',
     errors: {
       empty: 'Escribe el nombre de quien firma.',
@@ -46,9 +47,10 @@ export const handover = {
     },
   },
   lines: {
-    asOrdered_one: '{{formattedCount}} artículo según el pedido',
-    asOrdered_other: '{{formattedCount}} artículos según el pedido',
-    noneAsOrdered: 'No coincide con el pedido',
+    asOrdered_one: '{{formattedCount}} artículo correcto',
+    asOrdered_other: '{{formattedCount}} artículos correctos',
+    partlyAsOrdered_one: '{{formattedCount}} de {{total}} correcto',
+    partlyAsOrdered_other: '{{formattedCount}} de {{total}} correctos',
     change: 'Cambiar',
     changeLabel: 'Cambiar los artículos entregados',
     title: '¿Algo no coincide?',

@@ -38,6 +38,7 @@ export const handover = {
     hint: 'Vérifiez la commande ensemble avant la signature.',
     label: 'Nom du destinataire',
     suggestion: 'Repris de la commande. Modifiez-le si une autre personne signe.',
+    goods: 'Marchandise',
     continue: 'Continuer',
     errors: {
       empty: 'Saisissez le nom de la personne qui signe.',
@@ -48,7 +49,8 @@ export const handover = {
   lines: {
     asOrdered_one: '{{formattedCount}} article conforme',
     asOrdered_other: '{{formattedCount}} articles conformes',
-    noneAsOrdered: 'Non conforme',
+    partlyAsOrdered_one: '{{formattedCount}} conforme sur {{total}}',
+    partlyAsOrdered_other: '{{formattedCount}} conformes sur {{total}}',
     change: 'Modifier',
     changeLabel: 'Modifier les articles livrés',
     title: 'Un écart avec la commande ?',

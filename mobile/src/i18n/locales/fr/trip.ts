@@ -87,7 +87,7 @@ export const trip = {
     call: 'Appeler',
     handOver: 'Faire la remise',
     pause: 'Mettre en pause',
-    reportFailure: 'Livraison impossible',
+    reportFailure: 'Non livré',
   },
   cancelled: {
     title: 'Livraison annulée',

@@ -38,6 +38,7 @@ export const handover = {
     hint: 'Controllate insieme la merce prima della firma.',
     label: 'Nome del destinatario',
     suggestion: 'Preso dall’ordine. Cambialo se firma un’altra persona.',
+    goods: 'Merce',
     continue: 'Continua',
     errors: {
       empty: 'Scrivi il nome di chi firma.',
@@ -46,9 +47,10 @@ export const handover = {
     },
   },
   lines: {
-    asOrdered_one: '{{formattedCount}} articolo come ordinato',
-    asOrdered_other: '{{formattedCount}} articoli come ordinati',
-    noneAsOrdered: 'Non come ordinato',
+    asOrdered_one: '{{formattedCount}} articolo conforme',
+    asOrdered_other: '{{formattedCount}} articoli conformi',
+    partlyAsOrdered_one: '{{formattedCount}} su {{total}} conforme',
+    partlyAsOrdered_other: '{{formattedCount}} su {{total}} conformi',
     change: 'Modifica',
     changeLabel: 'Modifica gli articoli consegnati',
     title: 'Qualcosa non torna?',
