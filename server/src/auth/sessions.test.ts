@@ -1,6 +1,7 @@
 import { routes } from '@yacht-delivery/contract';
 import { decodeJwt } from 'jose';
 import { afterAll, expect, test } from 'vitest';
+import { holdDeliveryLock, waitForBlockedStatements } from '../../test/database-locks.ts';
 import { signIn } from '../../test/factories.ts';
 import { createScenario } from '../../test/scenario.ts';
 import { startTestServer } from '../../test/test-server.ts';
@@ -100,4 +101,15 @@ test('signing out pauses the open trip', async () => {
     state: 'assigned',
     trips: [{ endReason: 'paused' }],
   });
+});
+
+test('signing out pauses a trip whose start is still in progress', async () => {
+  const { driver, delivery, startTrip, getDelivery } = await createScenario(server);
+  const releaseLock = await holdDeliveryLock(server.database, delivery.id);
+  const start = startTrip();
+  await waitForBlockedStatements(server.database, 1);
+  const signOut = driver.api(routes.deleteSession, {});
+  await waitForBlockedStatements(server.database, 2).finally(releaseLock);
+  await Promise.all([start, signOut]);
+  expect((await getDelivery()).trips).toMatchObject([{ endReason: 'paused' }]);
 });

@@ -1,5 +1,6 @@
 import { isFinalState } from '@yacht-delivery/contract';
 import { sql, type Expression, type InferResult, type SqlBool } from 'kysely';
+import { lockSession } from '../auth/lock-session.ts';
 import type { Participant } from '../auth/principal.ts';
 import type { Database } from '../database/connection.ts';
 import type { TransactionContext } from '../database/transaction.ts';
@@ -68,11 +69,12 @@ export async function assertReadable(
 }
 
 /** Rejects with 404 unless `participant` can write to the delivery. */
-export function lockDeliveryAs(
+export async function lockDeliveryAs(
   context: TransactionContext,
   participant: Participant,
   deliveryId: string,
 ): Promise<DeliveryRecord> {
+  if (participant.role === 'driver') await lockSession(context, participant);
   return selectLockedRecords(context)
     .where('deliveries.id', '=', deliveryId)
     .where(isWritableBy(participant))

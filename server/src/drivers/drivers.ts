@@ -1,6 +1,7 @@
 import type { Driver, DriverUpdate, Locale } from '@yacht-delivery/contract';
 import { sql, type NotNull } from 'kysely';
 import { createUnauthenticatedError } from '../auth/authorize.ts';
+import { lockSession } from '../auth/lock-session.ts';
 import type { PrincipalOf } from '../auth/principal.ts';
 import type { Database } from '../database/connection.ts';
 import type { TransactionContext } from '../database/transaction.ts';
@@ -32,23 +33,30 @@ export async function upsertDriver(context: TransactionContext, email: string, l
 
 /** Rechecks the session under the lock, since a sign-in or deletion can have revoked it. */
 export async function lockDriver(context: TransactionContext, driver: PrincipalOf<'driver'>) {
-  const { transaction } = context;
-  await transaction
+  await context.transaction
     .selectFrom('drivers')
     .select('id')
     .where('id', '=', driver.id)
     .forNoKeyUpdate()
     .execute();
-  await transaction
-    .selectFrom('sessions')
-    .select('id')
-    .where('id', '=', driver.credentialId)
-    .executeTakeFirstOrThrow(createUnauthenticatedError);
+  await lockSession(context, driver);
 }
 
 /** A push token belongs to the driver who registered it last. */
-async function releasePushToken({ transaction }: TransactionContext, pushToken: string) {
+async function releasePushToken(
+  { transaction }: TransactionContext,
+  driverId: string,
+  pushToken: string,
+) {
   await sql`select pg_advisory_xact_lock(hashtext(${pushToken}))`.execute(transaction);
+  // Locked in id order, because two drivers who exchange phones each lock both rows.
+  await transaction
+    .selectFrom('drivers')
+    .select('id')
+    .where((eb) => eb.or({ id: driverId, pushToken }))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
   await transaction
     .updateTable('drivers')
     .set({ pushToken: null, pushPlatform: null })
@@ -61,7 +69,7 @@ export async function updateDriver(
   driver: PrincipalOf<'driver'>,
   update: DriverUpdate,
 ): Promise<Driver> {
-  if (update.pushToken) await releasePushToken(context, update.pushToken);
+  if (update.pushToken) await releasePushToken(context, driver.id, update.pushToken);
   await lockDriver(context, driver);
   if (Object.keys(update).length > 0) {
     await context.transaction

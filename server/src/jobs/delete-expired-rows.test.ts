@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { holdDriverLock } from '../../test/database-locks.ts';
 import { buildPing, createEmail, requestLoginCode, signIn } from '../../test/factories.ts';
 import { createScenario } from '../../test/scenario.ts';
 import { startTestServer } from '../../test/test-server.ts';
@@ -37,4 +38,12 @@ test('deletes pings older than 30 days', async () => {
   clock.advance(30 * DAY_MS + 1);
   await runJob();
   expect(await listPingIds()).toEqual([newerPing.id]);
+});
+
+test('skips the expired session of a driver whom a sign-in has locked', async () => {
+  const driver = await signIn(server);
+  clock.advance(90 * DAY_MS);
+  const releaseLock = await holdDriverLock(server.database, driver.id);
+  await runJob().finally(releaseLock);
+  expect(await selectColumn('sessions', 'driverId')).toEqual([{ driverId: driver.id }]);
 });

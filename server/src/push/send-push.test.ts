@@ -1,6 +1,7 @@
 import { routes } from '@yacht-delivery/contract';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test, vi } from 'vitest';
+import { holdDriverLock, waitForBlockedStatements } from '../../test/database-locks.ts';
 import { buildDelivery, createSeller, signIn } from '../../test/factories.ts';
 import { createScenario } from '../../test/scenario.ts';
 import { startTestServer } from '../../test/test-server.ts';
@@ -108,4 +109,15 @@ test('retries a failed send', async () => {
   await cancel();
   expect(await getPushes(token)).toHaveLength(0);
   expect(await getPushes(token)).toHaveLength(1);
+});
+
+test('two drivers exchange tokens simultaneously without a deadlock', async () => {
+  const [driver, otherDriver] = await Promise.all([signIn(server), signIn(server)]);
+  const [token, otherToken] = [await registerToken(driver), await registerToken(otherDriver)];
+  const releaseLock = await holdDriverLock(server.database, otherDriver.id);
+  const registration = registerToken(driver, otherToken);
+  await waitForBlockedStatements(server.database, 1);
+  const otherRegistration = registerToken(otherDriver, token);
+  await waitForBlockedStatements(server.database, 2).finally(releaseLock);
+  expect(await Promise.all([registration, otherRegistration])).toEqual([otherToken, token]);
 });
