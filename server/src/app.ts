@@ -19,7 +19,7 @@ import type { Mailer } from './mail/mailer.ts';
 import { registerMessageRoutes } from './messages/routes.ts';
 import { createPingPublisher } from './pings/ping-publisher.ts';
 import { registerPingRoutes } from './pings/routes.ts';
-import { createPhotoStore } from './proofs/photo-store.ts';
+import { openPhotoStore } from './proofs/photo-store.ts';
 import { registerProofRoutes } from './proofs/routes.ts';
 import { registerRealtimeRoute } from './realtime/routes.ts';
 import type { SocketHub } from './realtime/socket-hub.ts';
@@ -40,6 +40,7 @@ interface AppDependencies {
 
 export async function buildApp(dependencies: AppDependencies): Promise<FastifyInstance> {
   const { config, clock, logger, pool, database, runTransaction, mailer, hub } = dependencies;
+  const photoStore = await openPhotoStore(config.STORAGE_DIRECTORY);
   const app = await createHttpServer({ clock, logger, trustedProxies: config.TRUST_PROXY });
   await registerOpenApi(app);
 
@@ -47,7 +48,6 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   const marketplaceApiKey = config.MARKETPLACE_API_KEY;
   const authorize = createAuthorizer({ database, clock, accessTokens, marketplaceApiKey });
   const registerRoute = createRouteRegistrar(app, authorize);
-  const photoStore = createPhotoStore(config.STORAGE_DIRECTORY);
   const pingPublisher = createPingPublisher(database, logger);
   app.addHook('onClose', pingPublisher.flush);
 

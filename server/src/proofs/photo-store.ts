@@ -1,7 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  open,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { HttpError } from '../http/http-error.ts';
+
+const PHOTO_DIRECTORY_NAME = 'proofs';
+const TEMPORARY_DIRECTORY_NAME = 'tmp';
 
 export interface PhotoStore {
   read: (deliveryId: string) => Promise<Buffer>;
@@ -10,7 +23,7 @@ export interface PhotoStore {
 }
 
 export function getPhotoPath(storageDirectory: string, deliveryId: string): string {
-  return join(storageDirectory, 'proofs', `${deliveryId}.jpg`);
+  return join(storageDirectory, PHOTO_DIRECTORY_NAME, `${deliveryId}.jpg`);
 }
 
 async function syncDirectory(directory: string): Promise<void> {
@@ -18,18 +31,32 @@ async function syncDirectory(directory: string): Promise<void> {
   await handle.sync();
 }
 
-async function writeDurably(path: string, content: Buffer): Promise<void> {
-  const directory = dirname(path);
-  const isNewDirectory = (await mkdir(directory, { recursive: true })) !== undefined;
-  if (isNewDirectory) await syncDirectory(dirname(directory));
-  const temporaryPath = `${path}.${randomUUID()}.tmp`;
+/** Creates no directory, because it would put the photo on the local disk if the volume is lost. */
+async function writePhoto(storageDirectory: string, deliveryId: string, photo: Buffer) {
+  const path = getPhotoPath(storageDirectory, deliveryId);
+  const temporaryPath = join(storageDirectory, TEMPORARY_DIRECTORY_NAME, randomUUID());
   try {
-    await writeFile(temporaryPath, content, { flush: true });
+    await writeFile(temporaryPath, photo, { flush: true });
     await rename(temporaryPath, path);
   } finally {
     await rm(temporaryPath, { force: true });
   }
-  await syncDirectory(directory);
+  await syncDirectory(dirname(path));
+}
+
+/** Deletes the files of killed processes. A concurrent upload that loses its file is retried. */
+async function deleteTemporaryFiles(storageDirectory: string): Promise<void> {
+  const directory = join(storageDirectory, TEMPORARY_DIRECTORY_NAME);
+  for (const name of await readdir(directory)) await rm(join(directory, name), { force: true });
+}
+
+async function prepareStorage(storageDirectory: string): Promise<void> {
+  for (const name of [PHOTO_DIRECTORY_NAME, TEMPORARY_DIRECTORY_NAME]) {
+    await mkdir(join(storageDirectory, name), { recursive: true });
+    await access(join(storageDirectory, name), constants.W_OK);
+  }
+  await syncDirectory(storageDirectory);
+  await deleteTemporaryFiles(storageDirectory);
 }
 
 function throwStorageError(cause: unknown): never {
@@ -38,11 +65,15 @@ function throwStorageError(cause: unknown): never {
   });
 }
 
-export function createPhotoStore(storageDirectory: string): PhotoStore {
+/** Rejects with a message that names STORAGE_DIRECTORY when it is not writable. */
+export async function openPhotoStore(storageDirectory: string): Promise<PhotoStore> {
+  await prepareStorage(storageDirectory).catch((cause: unknown) => {
+    throw new Error(`Cannot write to STORAGE_DIRECTORY: ${(cause as Error).message}`, { cause });
+  });
   return {
     read: (deliveryId) =>
       readFile(getPhotoPath(storageDirectory, deliveryId)).catch(throwStorageError),
     write: (deliveryId, photo) =>
-      writeDurably(getPhotoPath(storageDirectory, deliveryId), photo).catch(throwStorageError),
+      writePhoto(storageDirectory, deliveryId, photo).catch(throwStorageError),
   };
 }

@@ -27,6 +27,14 @@ test('keeps a noisy photo under the byte limit', async () => {
   expect(photo.length).toBeLessThan(1_000_000);
 });
 
+test('accepts a photo that causes only a decoder warning', async () => {
+  const jpeg = await createImage(64, 48).jpeg().toBuffer();
+  const scanIndex = jpeg.indexOf(Buffer.from([0xff, 0xda]));
+  const padding = Buffer.alloc(8);
+  const upload = Buffer.concat([jpeg.subarray(0, scanIndex), padding, jpeg.subarray(scanIndex)]);
+  expect(await getMetadata(upload)).toMatchObject({ width: 64, height: 48 });
+});
+
 test.each([
   ['a PNG', () => createImage().png().toBuffer(), 'body must be a JPEG'],
   ['an absent body', () => undefined, 'body must be a JPEG'],

@@ -4,6 +4,8 @@ import { HttpError } from '../http/http-error.ts';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const JPEG_QUALITIES = [85, 60, 30];
+// sharp's default also refuses a photo that only causes a libjpeg warning, and it cannot be retaken.
+const DECODER_OPTIONS = { failOn: 'error' } as const;
 
 function throwDecodeError(cause: unknown): never {
   throw new HttpError('invalid_photo', 'body must be a complete, decodable JPEG', { cause });
@@ -11,7 +13,7 @@ function throwDecodeError(cause: unknown): never {
 
 /** Reads only the header, so that huge declared dimensions allocate nothing. */
 async function assertDimensions(upload: Buffer): Promise<void> {
-  const image = sharp(upload, { limitInputPixels: false });
+  const image = sharp(upload, { ...DECODER_OPTIONS, limitInputPixels: false });
   const { width, height } = await image.metadata().catch(throwDecodeError);
   if (Math.max(width, height) > LIMITS.maxPhotoEdgePx) {
     const message = `The long edge must be at most ${LIMITS.maxPhotoEdgePx} px, received ${width} x ${height}`;
@@ -27,7 +29,7 @@ export async function sanitizePhoto(upload: unknown): Promise<Buffer> {
   }
   await assertDimensions(upload);
   for (const quality of JPEG_QUALITIES) {
-    const photo = await sharp(upload)
+    const photo = await sharp(upload, DECODER_OPTIONS)
       .autoOrient()
       .jpeg({ quality })
       .toBuffer()

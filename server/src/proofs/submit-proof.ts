@@ -44,11 +44,8 @@ function isCapturedDuringTrip(trip: TripRow | undefined, capturedAt: Timestamp):
 async function markDelivered(
   context: TransactionContext,
   delivery: DeliveryRecord,
-  trip: TripRow | undefined,
   deliveredAt: Timestamp,
 ): Promise<void> {
-  if (trip)
-    await closeTrip(context, delivery, trip, { endedAt: deliveredAt, endReason: 'delivered' });
   // Covers a trip that another phone paused after this proof was captured.
   await deletePingsAfter(context.transaction, delivery.id, deliveredAt);
   const state = getNextDeliveryState(delivery.state, 'submitProof');
@@ -91,8 +88,11 @@ export async function submitProof(
     })
     .execute();
 
+  if (trip) {
+    await closeTrip(context, delivery, trip, { endedAt: capturedAt, endReason: 'delivered' });
+  }
   if (outcome.isAfterCancellation) await saveDelivery(context, delivery, { completedAt: now });
-  else await markDelivered(context, delivery, trip, capturedAt);
+  else await markDelivered(context, delivery, capturedAt);
   await publishDeliveryFrame(context, delivery, { type: 'proof.received', deliveryId });
   await enqueueDeliveryWebhook(context, delivery, 'proof.received', { proofId: id, ...outcome });
 }

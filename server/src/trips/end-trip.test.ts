@@ -93,6 +93,13 @@ describe('timeout', () => {
     expect(trips).toMatchObject([{ endedAt: earlierTime, endReason: 'delivered' }]);
   });
 
+  test("the driver's earlier proof replaces it after a cancellation too", async () => {
+    const { cancel, submitProof, earlierTime } = await createTimedOutTrip();
+    await cancel();
+    const { trips } = await submitProof({ capturedAt: earlierTime });
+    expect(trips).toMatchObject([{ endedAt: earlierTime, endReason: 'delivered' }]);
+  });
+
   test('replacing it keeps a newer trip and its pings', async () => {
     const { startTrip, endTrip, uploadPings, tripId, earlierTime } = await createTimedOutTrip();
     const ping = buildPing(clock);
