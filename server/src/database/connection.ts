@@ -10,6 +10,8 @@ export const CONNECTION_OPTIONS = {
   connectionTimeoutMillis: 10_000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
+  // Releases the row locks of a process whose machine stopped without closing its connections.
+  idle_in_transaction_session_timeout: 60_000,
 };
 
 const MAX_POOL_SIZE = 16;
@@ -42,10 +44,17 @@ export function createDatabase(pool: pg.Pool): Database {
 }
 
 // SQLSTATE classes: connection, transaction rollback, insufficient resources, operator intervention.
-const TRANSIENT_CODE = /^(08|40|53|57)[0-9A-Z]{3}$|^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+const TRANSIENT_SQLSTATE = /^(08|40|53|57)[0-9A-Z]{3}$/;
+const NETWORK_ERROR_CODE =
+  /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|AI_AGAIN)$/;
 // pg raises these without a code.
 const TRANSIENT_MESSAGE = /^(Connection terminated|Client has encountered a conn|timeout exceeded)/;
 
 export function isTransientDatabaseError(error: { code?: string; message: string }): boolean {
-  return TRANSIENT_CODE.test(error.code ?? '') || TRANSIENT_MESSAGE.test(error.message);
+  const { code = '', message } = error;
+  return (
+    TRANSIENT_SQLSTATE.test(code) ||
+    NETWORK_ERROR_CODE.test(code) ||
+    TRANSIENT_MESSAGE.test(message)
+  );
 }

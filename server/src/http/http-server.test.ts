@@ -1,4 +1,6 @@
 import { LIMITS, routes } from '@yacht-delivery/contract';
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createScenario } from '../../test/scenario.ts';
 import { startTestServer } from '../../test/test-server.ts';
@@ -66,6 +68,12 @@ test('accepts an empty body with a JSON content type on a route that takes none'
     authorization: `Bearer ${seller.apiKey}`,
   });
   expect(await response.json()).toMatchObject({ state: 'cancelled' });
+});
+
+test.each(['h2c', 'websocket'])('ignores "Upgrade: %s" outside /realtime', async (upgrade) => {
+  const headers = { connection: 'upgrade', upgrade };
+  const [response] = await once(get(`${server.url}/health`, { headers }), 'response');
+  expect(response.resume().statusCode).toBe(200);
 });
 
 test('logs no part of a URL', async () => {

@@ -4,13 +4,17 @@ import websocket from '@fastify/websocket';
 import { LIMITS } from '@yacht-delivery/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
+import type { IncomingMessage } from 'node:http';
 import { MINUTE_MS, type Clock } from '../time.ts';
+import { limitDrainDuration } from './drain.ts';
 import { handleError } from './error-handler.ts';
 import { HttpError } from './http-error.ts';
 import { compileValidator } from './validation.ts';
 
 // Long enough for a 1 MB photo on a weak mobile connection.
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+// A phone without signal never answers a close frame, and ws's default of 30 s delays shutdown.
+const SOCKET_OPTIONS = { maxPayload: LIMITS.maxFrameBytes, closeTimeout: 3000 };
 
 interface HttpServerOptions {
   clock: Clock;
@@ -60,6 +64,11 @@ function addRequestLog(app: FastifyInstance): void {
   });
 }
 
+/** Other routes ignore an Upgrade header, such as the h2c offer that Java's HttpClient sends. */
+function isRealtimeRequest({ url = '' }: IncomingMessage): boolean {
+  return url.split('?')[0] === '/realtime';
+}
+
 /** A Fastify instance with the API's conventions and no routes. */
 export async function createHttpServer(options: HttpServerOptions): Promise<FastifyInstance> {
   const app = Fastify({
@@ -68,6 +77,9 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
     trustProxy: options.trustedProxies ?? false,
     bodyLimit: LIMITS.maxJsonBodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    http: { shouldUpgradeCallback: isRealtimeRequest },
+    // Serves a request that was arriving when shutdown began.
+    return503OnClosing: false,
     frameworkErrors: (_error, request, reply) => {
       handleError(
         new HttpError('validation_failed', 'path is malformed or too long'),
@@ -85,13 +97,14 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
   addJsonParser(app);
   addResponseHeaders(app, options.clock);
   addRequestLog(app);
+  limitDrainDuration(app);
 
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
   });
   await app.register(rateLimit, { global: false });
   await app.register(websocket, {
-    options: { maxPayload: LIMITS.maxFrameBytes },
+    options: SOCKET_OPTIONS,
     errorHandler: (error, socket, request) => {
       request.log.warn({ err: error }, 'Socket failed');
       socket.close(1011);

@@ -17,6 +17,8 @@ export class SocketConnection {
   constructor(socket: WebSocket) {
     this.#socket = socket;
     socket.on('pong', () => (this.#isAwaitingPong = false));
+    // ws answers each protocol ping itself, and those pongs are buffered too.
+    socket.on('ping', () => this.#terminateIfSlow());
   }
 
   get isOpen(): boolean {
@@ -27,11 +29,9 @@ export class SocketConnection {
     this.sendText(JSON.stringify(frame));
   }
 
-  /** A client that reads too slowly is disconnected. It fetches what it missed on reconnecting. */
   sendText(text: string): void {
-    if (!this.isOpen) return;
-    if (this.#socket.bufferedAmount > MAX_BUFFERED_BYTES) this.#socket.terminate();
-    else this.#socket.send(text);
+    this.#terminateIfSlow();
+    if (this.isOpen) this.#socket.send(text);
   }
 
   closeWithError(
@@ -51,5 +51,10 @@ export class SocketConnection {
     if (this.#isAwaitingPong) this.#socket.terminate();
     else this.#socket.ping();
     this.#isAwaitingPong = true;
+  }
+
+  /** A client that reads too slowly is disconnected. It fetches what it missed on reconnecting. */
+  #terminateIfSlow(): void {
+    if (this.#socket.bufferedAmount > MAX_BUFFERED_BYTES) this.#socket.terminate();
   }
 }

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { expect, test, vi } from 'vitest';
 import { buildPing } from '../../test/factories.ts';
 import { FakeClock } from '../../test/fake-clock.ts';
@@ -7,15 +8,14 @@ import { SocketHub } from './socket-hub.ts';
 const clock = new FakeClock();
 
 function createSubscribedHub() {
-  const socket = {
+  const socket = Object.assign(new EventEmitter(), {
     OPEN: 1,
     readyState: 1,
     bufferedAmount: 0,
-    on: vi.fn(),
     send: vi.fn(),
     ping: vi.fn(),
-    terminate: vi.fn(),
-  };
+    terminate: vi.fn(() => (socket.readyState = 2)),
+  });
   const connection = new SocketConnection(socket);
   const hub = new SocketHub(clock);
   hub.resume();
@@ -58,5 +58,12 @@ test('terminates a socket that misses a protocol ping', () => {
   hub.closeStaleConnections();
   expect(socket.terminate).not.toHaveBeenCalled();
   hub.closeStaleConnections();
+  expect(socket.terminate).toHaveBeenCalledOnce();
+});
+
+test('terminates a socket that sends protocol pings and reads no pongs', () => {
+  const { socket } = createSubscribedHub();
+  socket.bufferedAmount = 1_000_000;
+  socket.emit('ping');
   expect(socket.terminate).toHaveBeenCalledOnce();
 });
