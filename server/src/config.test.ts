@@ -58,3 +58,9 @@ test('splits TRUST_PROXY into addresses', () => {
   const config = loadConfig({ ...ENVIRONMENT, TRUST_PROXY: '10.0.0.0/8, ::1' });
   expect(config.TRUST_PROXY).toEqual(['10.0.0.0/8', '::1']);
 });
+
+test.each(['PUSH_GATEWAY_URL', 'WEBHOOK_URL'])('refuses a password in %s', (name) => {
+  expect(() => loadConfig({ ...ENVIRONMENT, [name]: 'http://user:secret@localhost' })).toThrow(
+    `${name} must not contain a user name or password`,
+  );
+});

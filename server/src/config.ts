@@ -16,6 +16,14 @@ function createUrlSchema(...protocols: string[]) {
   );
 }
 
+// fetch refuses such a URL, so every job would fail.
+const httpUrlSchema = createUrlSchema('http', 'https').refine(
+  (url) => !/^\w+:\/\/[^/?#]*@/.test(url),
+  {
+    error: 'must not contain a user name or password',
+  },
+);
+
 function createIntegerSchema(min: number, max: number) {
   const error = `must be an integer from ${min} to ${max}`;
   return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
@@ -54,9 +62,9 @@ const configSchema = z
     STORAGE_DIRECTORY: requiredTextSchema,
     AUTH_RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1_000_000_000).default(60),
     TRUST_PROXY: proxyListSchema.optional(),
-    PUSH_GATEWAY_URL: createUrlSchema('http', 'https').optional(),
+    PUSH_GATEWAY_URL: httpUrlSchema.optional(),
     IOS_BUNDLE_ID: z.string().optional(),
-    WEBHOOK_URL: createUrlSchema('http', 'https').optional(),
+    WEBHOOK_URL: httpUrlSchema.optional(),
     WEBHOOK_SECRET: webhookSecretSchema.optional(),
   })
   .refine((config) => !config.PUSH_GATEWAY_URL || config.IOS_BUNDLE_ID, {

@@ -20,7 +20,10 @@ beforeEach(() => {
 const getLatestNotifications = () => JSON.parse(gateway.requests.at(-1).body).notifications;
 
 function respondWithFailure(error) {
-  gateway.response.body = { logs: [{ type: 'failed-push', platform: 'ios', token: '***', error }] };
+  gateway.response.body = {
+    counts: 1,
+    logs: [{ type: 'failed-push', platform: 'ios', token: '***', error }],
+  };
 }
 
 test('posts an iOS notification with the bundle id as its topic', async () => {
@@ -48,12 +51,12 @@ test('posts an Android notification with its channel and no topic', async () => 
       title: MESSAGE.title,
       message: MESSAGE.body,
       android: { priority: 'high', notification: { channel_id: 'deliveries' } },
-      data: { body: { type: 'invite' }, channelId: 'deliveries' },
+      data: { body: '{"type":"invite"}', channelId: 'deliveries' },
     },
   ]);
 });
 
-test.each(['Unregistered', 'UNREGISTERED', 'Requested entity was not found.'])(
+test.each(['Unregistered', 'NotRegistered', 'Requested entity was not found.'])(
   'reports "%s" as unregistered',
   async (error) => {
     respondWithFailure(error);
@@ -69,4 +72,9 @@ test('rejects on BadDeviceToken, without quoting the token', async () => {
 test('rejects on an error status', async () => {
   gateway.response.status = 502;
   await expect(sender.send(MESSAGE)).rejects.toThrow('PUSH_GATEWAY_URL responded with status 502');
+});
+
+test('rejects when the gateway skips a disabled platform', async () => {
+  gateway.response.body = { counts: 0, logs: [], success: 'ok' };
+  await expect(sender.send(MESSAGE)).rejects.toThrow('The gateway has ios disabled');
 });
