@@ -28,22 +28,24 @@ export class SocketClient {
     this.socket.send(JSON.stringify(frame));
   }
 
-  getFrames<Type extends ServerFrame['type']>(type: Type) {
-    return this.frames.filter(
-      (frame): frame is Extract<ServerFrame, { type: Type }> => frame.type === type,
+  getFrames<Type extends ServerFrame['type']>(...types: Type[]) {
+    return this.frames.filter((frame): frame is Extract<ServerFrame, { type: Type }> =>
+      types.includes(frame.type as Type),
     );
   }
 
-  /** Returns the oldest frame of `type` that no earlier call returned. */
-  async waitForFrame<Type extends ServerFrame['type']>(type: Type) {
+  /** Returns the oldest frame of one of `types` that no earlier call returned. */
+  async waitForFrame<Type extends ServerFrame['type']>(...types: Type[]) {
     for (;;) {
-      const frame = this.getFrames(type).find((candidate) => !this.#readFrames.has(candidate));
+      const frame = this.getFrames(...types).find((candidate) => !this.#readFrames.has(candidate));
       if (frame) {
         this.#readFrames.add(frame);
         return frame;
       }
       if (this.socket.readyState === WebSocket.CLOSED) {
-        throw new Error(`The socket closed before ${type}, after ${JSON.stringify(this.frames)}`);
+        throw new Error(
+          `The socket closed before ${types.join(' or ')}, after ${JSON.stringify(this.frames)}`,
+        );
       }
       await Promise.race([once(this.socket, 'message'), this.closed]);
     }

@@ -1,0 +1,71 @@
+import { createApiClient } from '@yacht-delivery/contract';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { onTestFinished } from 'vitest';
+import rootPackage from '../../package.json' with { type: 'json' };
+import { createDatabase, createPool } from '../src/database/connection.ts';
+import { createLogger } from '../src/logger.ts';
+import { systemClock } from '../src/time.ts';
+import { createTestEnvironment } from './test-server.ts';
+
+const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
+
+/** A process start takes several seconds on a loaded machine. */
+export const PROCESS_TEST_OPTIONS = { timeout: 120_000 };
+
+/** Runs the command of `npm start` without npm, so that a signal reaches the server itself. */
+async function spawnServer(variables: Record<string, string>) {
+  const [, ...nodeArguments] = rootPackage.scripts.start.split(' ');
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: ROOT_DIRECTORY,
+    env: { ...variables, NODE_COMPILE_CACHE: join(ROOT_DIRECTORY, 'node_modules/.cache/node') },
+  });
+  const exitCode = once(child, 'close').then(([code]) => code as number | null);
+  const stop = (signal: NodeJS.Signals) => {
+    child.kill(signal);
+    return exitCode;
+  };
+  onTestFinished(async () => void (await stop('SIGKILL')));
+
+  let errorOutput = '';
+  child.stderr.on('data', (chunk) => (errorOutput += chunk));
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      const address = /listening at (http:[^"]+)/.exec(line)?.[1];
+      if (address) resolve(address);
+    });
+    exitCode.then((code) => reject(new Error(`The server exited with ${code}: ${errorOutput}`)));
+  });
+  return { url, stop };
+}
+
+/** A database, a storage directory and SMTP for production processes. All end with the test. */
+export async function createDeployment() {
+  const { smtp, variables, close } = await createTestEnvironment();
+  onTestFinished(close);
+  const pool = await createPool(variables.DATABASE_URL, createLogger('silent'));
+  onTestFinished(() => pool.end());
+
+  /** The result works as a factory's `ApiTarget`, and its clients follow it through `restart`. */
+  async function startProcess(overrides: Record<string, string> = {}) {
+    const start = () => spawnServer({ ...variables, ...overrides });
+    const server = {
+      ...(await start()),
+      smtp,
+      config: variables,
+      clock: systemClock,
+      createClient: (token?: string) =>
+        createApiClient({
+          apiUrl: '',
+          token,
+          fetch: (path, request) => fetch(server.url + path, request),
+        }),
+      restart: async () => void Object.assign(server, await start()),
+    };
+    return server;
+  }
+
+  return { variables, database: createDatabase(pool), startProcess };
+}
