@@ -1,7 +1,7 @@
 import { createApiClient } from '@yacht-delivery/contract';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { onTestFinished } from 'vitest';
 import rootPackage from '../../package.json' with { type: 'json' };
@@ -15,12 +15,16 @@ const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
 /** A process start takes several seconds on a loaded machine. */
 export const PROCESS_TEST_OPTIONS = { timeout: 120_000 };
 
-/** Runs the command of `npm start` without npm, so that a signal reaches the server itself. */
+/** Runs the start script in a shell as npm does, but without npm, which cannot forward SIGKILL. */
 async function spawnServer(variables: Record<string, string>) {
-  const [, ...nodeArguments] = rootPackage.scripts.start.split(' ');
-  const child = spawn(process.execPath, nodeArguments, {
+  const child = spawn(rootPackage.scripts.start, {
+    shell: true,
     cwd: ROOT_DIRECTORY,
-    env: { ...variables, NODE_COMPILE_CACHE: join(ROOT_DIRECTORY, 'node_modules/.cache/node') },
+    env: {
+      ...variables,
+      PATH: dirname(process.execPath),
+      NODE_COMPILE_CACHE: join(ROOT_DIRECTORY, 'node_modules/.cache/node'),
+    },
   });
   const exitCode = once(child, 'close').then(([code]) => code as number | null);
   const stop = (signal: NodeJS.Signals) => {
