@@ -6,6 +6,8 @@ export default defineConfig({
     maxWorkers: 2,
     // Every file imports the whole server, and none keeps module state.
     isolate: false,
+    // No test stops PostgreSQL, so a commit need not wait for the disk.
+    env: { PGOPTIONS: '-c synchronous_commit=off' },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

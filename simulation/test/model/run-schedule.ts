@@ -1,0 +1,84 @@
+import { HOUR_MS, MINUTE_MS } from '../../../server/src/time.ts';
+import { flushPromises } from '../support/transport.ts';
+import { createWorld } from '../support/world.ts';
+import { checkFinalState } from './final-checks.ts';
+import { createModel } from './model.ts';
+import { assignDelivery, REMOTE_ACTIONS } from './remote-actions.ts';
+import { ACTIONS } from './schedule.ts';
+import { checkCrewPosition, checkStep, checkStoredTrips } from './step-checks.ts';
+
+/** With the remote actions, these change the server without a request from the phone. */
+const SERVER_ACTION_NAMES = ['restoreLink', 'expireTrips', 'restartServer'];
+const INITIAL_DELIVERY_COUNT = 3;
+/** A half-open socket takes up to 30 s to detect and 15 s to replace. */
+const MIN_RECOVERY_MS = 45_000;
+/** The longest backoff, once for the trip queue and once for the photo queue. */
+const MAX_RECOVERY_MS = 20 * MINUTE_MS;
+
+async function runStep(run, step) {
+  const { transport } = run.world;
+  const exchangeCount = transport.exchanges.length;
+  await ACTIONS[step.action].perform(run, step);
+  await flushPromises();
+  checkStep(run);
+  if (step.action in REMOTE_ACTIONS || SERVER_ACTION_NAMES.includes(step.action)) {
+    await transport.collectFrames();
+  }
+  for (const taskIndex of step.taskIndexes ?? []) {
+    await transport.runTask(taskIndex);
+    checkStep(run);
+  }
+  if (!step.taskIndexes) await transport.runAllTasks(() => checkStep(run));
+  const hasNewWrites = transport.exchanges
+    .slice(exchangeCount)
+    .some(({ method }) => method !== 'GET');
+  if (!hasNewWrites && step.action !== 'cancelDelivery') return;
+  const { pings } = await checkStoredTrips(run);
+  const latestPing = pings.at(-1);
+  const delivery = run.deliveries.find(({ id }) => id === latestPing?.deliveryId);
+  if (delivery) await checkCrewPosition(run, delivery);
+}
+
+/** Stops every fault and opens the app. The driver neither taps "Send now" nor refreshes. */
+async function recover(run) {
+  const { world, phone } = run;
+  phone.setWriteInterceptor(null);
+  phone.device.network.setInterceptor(null);
+  phone.device.network.setAirplaneMode(false);
+  await phone.openApp();
+  await world.advanceTime(MIN_RECOVERY_MS);
+  const hasPendingItems = () => phone.account?.outboxItems.get().some((item) => !item.failureCode);
+  for (let elapsedMs = 0; hasPendingItems() && elapsedMs < MAX_RECOVERY_MS; elapsedMs += 30_000) {
+    await world.advanceTime(30_000);
+  }
+  checkStep(run);
+  if (!phone.account) {
+    // The schedule can have used up this hour's login codes.
+    world.skipTime(HOUR_MS);
+    await world.signIn();
+    await world.advanceTime(MIN_RECOVERY_MS);
+  }
+  checkStep(run);
+}
+
+/** Plays `schedule` for a new driver. `count(name, amount)` records the states that it reaches. */
+export async function runSchedule(server, { steps, ...phoneOptions }, count) {
+  const world = await createWorld(server, phoneOptions);
+  try {
+    const sellers = [world.seller, await world.createLinkedSeller()];
+    const run = { world, phone: world.phone, sellers, deliveries: [], model: createModel(), count };
+    for (let index = 0; index < INITIAL_DELIVERY_COUNT; index++)
+      await assignDelivery(run, { index });
+    await world.runNetwork();
+    if (phoneOptions.clockOffsetMs !== 0) count('schedules with a wrong clock');
+
+    for (const [stepIndex, step] of steps.entries()) await runStep({ ...run, stepIndex }, step);
+    count('schedules');
+    count('steps', steps.length);
+    await recover(run);
+    await checkFinalState(run);
+  } finally {
+    await world.close();
+    server.logLines.length = 0;
+  }
+}

@@ -1,0 +1,216 @@
+import { describe, expect } from 'vitest';
+import { MINUTE_MS } from '../../server/src/time.ts';
+import { createEmail } from '../../server/test/factories.ts';
+import { test } from './support/fixtures.ts';
+import { flushPromises } from './support/transport.ts';
+
+function listAccountData({ phone: { device }, driverId }) {
+  const keys = [...device.keyValueStorage.store.keys(), ...device.photoFiles.store.keys()];
+  return keys.filter((key) => key.includes(driverId));
+}
+
+function listSessions({ server, driverId }) {
+  return server.database
+    .selectFrom('sessions')
+    .selectAll()
+    .where('driverId', '=', driverId)
+    .execute();
+}
+
+test('concurrent requests with an expired token share one refresh', async ({
+  world,
+  phone,
+  device,
+  delivery,
+}) => {
+  world.skipTime(16 * MINUTE_MS);
+  device.network.requestLog.length = 0;
+
+  await phone.account.sendMessage(delivery.id, 'At gate B');
+  await phone.account.startTrip(delivery.id);
+  await world.resolveOnline(phone.account.refresh());
+
+  expect(device.network.requestLog.filter(({ path }) => path === '/session')).toHaveLength(1);
+  expect(phone.getItems()).toEqual([]);
+});
+
+describe('a refused refresh', () => {
+  test.beforeEach(async ({ world, phone, device, delivery }) => {
+    await phone.account.startTrip(delivery.id);
+    await world.runNetwork();
+    device.network.setAirplaneMode(true);
+    await phone.account.sendMessage(delivery.id, 'At gate B');
+    await world.signInOnOtherPhone();
+    device.network.setAirplaneMode(false);
+  });
+
+  test('stops tracking', async ({ world, device }) => {
+    await world.runNetwork();
+
+    expect(device.location.isStarted()).toBe(false);
+  });
+
+  test('leads to Sign-in with the count of unsent items', async ({ world, phone }) => {
+    await world.runNetwork();
+
+    expect(phone.session).toMatchObject({
+      status: 'signedOut',
+      expiredSession: { email: world.email, unsentCount: 1 },
+    });
+  });
+
+  test("keeps the outbox for the driver's return", async ({ world, phone, delivery }) => {
+    await world.runNetwork();
+    await phone.restartApp();
+
+    await world.signIn();
+
+    expect(await delivery.listMessages()).toMatchObject([{ body: 'At gate B' }]);
+  });
+
+  test('is not followed by tracking at the next sign-in, even if storing the stop failed', async ({
+    world,
+    phone,
+    device,
+  }) => {
+    device.keyValueStorage.setFailingWrites((key) => key.endsWith('/localTrip'));
+    await world.runNetwork();
+    device.keyValueStorage.setFailingWrites(false);
+
+    await world.signIn();
+
+    expect(phone.getTracking()).toBeNull();
+  });
+});
+
+describe('signing out', () => {
+  test.beforeEach(async ({ world, phone, device, delivery }) => {
+    await phone.account.startTrip(delivery.id);
+    await world.drive(1);
+    await phone.fillDraft(delivery);
+    device.network.setAirplaneMode(true);
+    await phone.account.sendMessage(delivery.id, 'At gate B');
+  });
+
+  test('stops tracking without the network', async ({ phone, device }) => {
+    await phone.runtime.signOut();
+
+    expect(phone.session.status).toBe('signedOut');
+    expect(device.location.isStarted()).toBe(false);
+  });
+
+  test('offline revokes the session and pauses the trip once the network returns', async ({
+    world,
+    phone,
+    device,
+    delivery,
+  }) => {
+    await phone.runtime.signOut();
+    await phone.restartApp();
+
+    device.network.setAirplaneMode(false);
+    await world.runNetwork();
+
+    expect(await listSessions(world)).toEqual([]);
+    expect((await delivery.read()).trips).toMatchObject([{ endReason: 'paused' }]);
+    expect([...device.secureStorage.store.keys()]).toEqual([]);
+  });
+
+  test("erases the account's keys and photos", async ({ world, phone }) => {
+    expect(listAccountData(world)).not.toEqual([]);
+
+    await phone.runtime.signOut();
+
+    expect(listAccountData(world)).toEqual([]);
+  });
+
+  test('is finished by the next launch when the app is killed halfway', async ({
+    world,
+    phone,
+  }) => {
+    phone.setWriteInterceptor((key, write) => {
+      if (key.includes('/outbox/')) phone.killApp();
+      return write();
+    });
+    void phone.runtime.signOut();
+    await flushPromises();
+    phone.setWriteInterceptor(null);
+    expect(listAccountData(world)).not.toEqual([]);
+
+    await phone.openApp();
+
+    expect(phone.session).toEqual({ status: 'signedOut', expiredSession: null });
+    expect(listAccountData(world)).toEqual([]);
+  });
+
+  test('is finished by the next sign-in when erasing failed', async ({ world, phone, device }) => {
+    device.keyValueStorage.setFailingWrites((key) => key.includes(world.driverId));
+    await phone.runtime.signOut();
+    device.keyValueStorage.setFailingWrites(false);
+    device.network.setAirplaneMode(false);
+
+    await world.signIn(createEmail());
+
+    expect(listAccountData(world)).toEqual([]);
+  });
+});
+
+test('a response that arrives after sign-out stores nothing', async ({
+  world,
+  phone,
+  delivery,
+}) => {
+  await phone.account.startTrip(delivery.id);
+  await world.transport.runTask();
+
+  await phone.runtime.signOut();
+  await world.runNetwork();
+
+  expect(listAccountData(world)).toEqual([]);
+});
+
+test('a reinstalled app clears the token that the keychain kept', async ({ phone, device }) => {
+  const { store } = device.keyValueStorage;
+  for (const key of [...store.keys()]) store.delete(key);
+
+  await phone.restartApp();
+
+  expect(phone.session.status).toBe('signedOut');
+  expect([...device.secureStorage.store.keys()]).toEqual([]);
+});
+
+describe('registration', () => {
+  const readDriver = ({ server, driverId }) =>
+    server.database.selectFrom('drivers').selectAll().where('id', '=', driverId).executeTakeFirst();
+
+  test('sends the push token after sign-in', async ({ world, device }) => {
+    const pushToken = device.notifications.getCurrentPushToken();
+
+    expect(await readDriver(world)).toMatchObject({ pushToken, pushPlatform: 'ios' });
+  });
+
+  test('sends a push token that changed while offline', async ({ world, device }) => {
+    device.network.setAirplaneMode(true);
+    device.notifications.setPushToken('rotated-token');
+    await world.runNetwork();
+
+    device.network.setAirplaneMode(false);
+    await world.runNetwork();
+
+    expect((await readDriver(world)).pushToken).toBe('rotated-token');
+  });
+
+  test('sends the chosen language while the push token stays pending', async ({
+    world,
+    phone,
+    device,
+  }) => {
+    device.notifications.setPushTokenAvailability('pending');
+    await phone.restartApp();
+
+    await phone.runtime.language.setChoice('fr');
+    await world.runNetwork();
+
+    expect((await readDriver(world)).locale).toBe('fr');
+  });
+});
