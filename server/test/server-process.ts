@@ -17,7 +17,7 @@ export const PROCESS_TEST_OPTIONS = { timeout: 120_000 };
 
 /** Runs the start script in a shell as npm does, but without npm, which cannot forward SIGKILL. */
 async function spawnServer(variables: Record<string, string>) {
-  const child = spawn(rootPackage.scripts.start, {
+  const child = spawn(rootPackage.scripts.start.replace(/^node/, 'exec node'), {
     shell: true,
     cwd: ROOT_DIRECTORY,
     env: {
