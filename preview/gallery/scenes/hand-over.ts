@@ -1,3 +1,4 @@
+import { routes } from '@yacht-delivery/contract';
 import { defineScene, type SceneContext } from '../define-scene.ts';
 import {
   openCamera,
@@ -59,6 +60,32 @@ defineScene('line discrepancies', {
     await openShortLine(context);
     await context.tap(context.t('handover:line.save'));
     await context.waitForText(context.t('handover:lines.quantity', { delivered: 5, ordered: 6 }));
+  },
+});
+
+defineScene('search in 1,000 lines', {
+  async prepareData({ world, day }) {
+    const orderLines = Array.from({ length: 1000 }, (_, index) => ({
+      name: `Côtes de Provence rosé, magnum in a wooden presentation case, lot ${index + 1}`,
+      quantity: 12,
+      unit: 'btl',
+    }));
+    await world.updateDelivery(day.aurora, { orderLines });
+    await world.driverApi(routes.startTrip, {
+      body: {
+        id: crypto.randomUUID(),
+        deliveryId: day.aurora.id,
+        startedAt: new Date().toISOString(),
+      },
+    });
+  },
+  async drive({ day, page, phone, t, tap, waitForText }) {
+    await phone.openPath(`/deliveries/${day.aurora.id}/handover`);
+    await tap(t('handover:photo.take'));
+    await tap(t('handover:photo.use'));
+    await tap(t('handover:lines.changeLabel'));
+    await page.getByRole('textbox').pressSequentially('rose 99');
+    await waitForText('lot 199');
   },
 });
 

@@ -120,10 +120,10 @@ export function StepTitle({ title, hint }: { title: string; hint: string }) {
   useAnnouncement(title);
   return (
     <View style={styles.titles}>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} numberOfLines={2}>
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
         {title}
       </Text>
-      <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.4} numberOfLines={3}>
+      <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.4}>
         {hint}
       </Text>
     </View>
