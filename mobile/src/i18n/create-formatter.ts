@@ -96,7 +96,6 @@ export function createFormatter({ regionalSettings, language, t }: FormatterOpti
   }
 
   return {
-    phoneTimeZone,
     formatTime,
     formatTimeWindow,
     formatDay,

@@ -2,7 +2,7 @@ const MAX_SHORT_LENGTH = 3;
 const MAX_MEDIUM_LENGTH = 5;
 const MAX_LINE_LENGTH = 8;
 
-export interface BerthLayout {
+interface BerthLayout {
   lengthClass: 'short' | 'medium' | 'long';
   text: string;
 }

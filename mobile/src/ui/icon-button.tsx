@@ -8,7 +8,6 @@ import { FLOATING_SHADOW, RADIUS, SIZE, type ColorName } from './tokens.ts';
 const VARIANTS = {
   surface: { background: 'surface', foreground: 'text' },
   floating: { background: 'surface', foreground: 'text' },
-  muted: { background: 'surfaceMuted', foreground: 'text' },
   tinted: { background: 'primaryMuted', foreground: 'primary' },
   primary: { background: 'primary', foreground: 'onPrimary' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;

@@ -11,7 +11,8 @@ export interface SheetProps extends SheetPanelProps {
 
 /**
  * A bottom sheet, shown while its screen is focused. `children` render in the SheetHost, so they
- * cannot read route parameters or a context that the screen provides.
+ * cannot read route parameters or a context that the screen provides. Their props arrive one render
+ * late, so the state of a text field belongs in a child component.
  */
 export function Sheet({ isOpen = true, ...panelProps }: SheetProps) {
   const isFocused = useIsFocused();

@@ -6,6 +6,7 @@ import {
   openTab,
   pressButton,
   requestToJoin,
+  typeText,
   waitUntilTextIsAbsent,
 } from '../support/account-flows.ts';
 import { createTestDevice } from '../support/create-test-device.tsx';
@@ -131,6 +132,17 @@ describe('requests', () => {
 
     expect(await screen.findByText(expectedError)).toBeOnTheScreen();
     expect(screen.getByLabelText('Store code or seller email')).toHaveDisplayValue(text);
+  });
+
+  test('keeps the typed text when the form is closed and reopened', async () => {
+    await renderStores();
+    await pressButton('Request to join');
+    await typeText('Store code or seller email', 'K7MP');
+
+    await pressButton('Close');
+    await pressButton('Request to join');
+
+    expect(await screen.findByLabelText('Store code or seller email')).toHaveDisplayValue('K7MP');
   });
 
   test('answers "Already linked" for an active store', async () => {

@@ -1,4 +1,6 @@
+import { createManualClock } from '../../dev/fake-clock.ts';
 import { getLoadedAccount } from './account-flows.ts';
+import { createTestDevice } from './create-test-device.tsx';
 import { createAssignedDelivery } from './factories.ts';
 import { renderApp } from './render-app.tsx';
 
@@ -9,9 +11,12 @@ export async function renderSettings(device?) {
   return { ...scenario, app, device: app.device, account: await getLoadedAccount(app) };
 }
 
-/** As `renderSettings`, with one queued message. Its requests fail until `restoreNetwork`. */
+/**
+ * As `renderSettings`, with one queued message whose requests fail until `restoreNetwork`. The
+ * clock is stopped, so its backoff never elapses.
+ */
 export async function renderSettingsWithQueuedMessage() {
-  const context = await renderSettings();
+  const context = await renderSettings(createTestDevice({ clock: createManualClock() }));
   const { network } = context.device;
   network.setInterceptor((request, forward) =>
     request.path.endsWith('/messages') ? Promise.reject(new Error('fetch failed')) : forward(),

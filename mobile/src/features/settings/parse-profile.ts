@@ -5,7 +5,7 @@ import {
 } from '@yacht-delivery/contract';
 
 export type ProfileField = keyof DriverProfile;
-export type ProfileTexts = Record<ProfileField, string>;
+type ProfileTexts = Record<ProfileField, string>;
 export type ProfileErrors = Partial<
   Record<ProfileField, { key: 'tooLong' | 'invalidText' | 'invalidPhone'; maxLength?: number }>
 >;

@@ -4,9 +4,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../ui/card.tsx';
-import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
 import { useDevice, useRuntime } from '../runtime/runtime-context.tsx';
 import { useStore } from '../runtime/use-store.ts';
+import { LocationDisclosureSheet } from '../trip/location-sheets.tsx';
+import { waitUntilActive } from '../trip/wait-until-active.ts';
 import { LanguageRow } from './language-row.tsx';
 import { PermissionRow } from './permission-row.tsx';
 import {
@@ -17,11 +18,12 @@ import {
 
 /** The three permissions and the language. */
 export function PreferencesCard() {
-  const { t } = useTranslation(['settings', 'common']);
-  const { urlOpener, reportError } = useDevice();
+  const { t } = useTranslation('settings');
+  const { appState, urlOpener, reportError } = useDevice();
   const { permissions } = useRuntime();
   const state = useStore(permissions.state);
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
+  const closeDisclosure = () => setIsDisclosureOpen(false);
 
   function openSettings() {
     urlOpener.openAppSettings().catch(reportError);
@@ -32,9 +34,11 @@ export function PreferencesCard() {
   }
 
   async function requestLocation() {
-    setIsDisclosureOpen(false);
+    closeDisclosure();
     const { location } = await permissions.requestForegroundLocation();
-    if (location.foreground === 'granted') await permissions.requestBackgroundLocation();
+    if (location.foreground !== 'granted') return;
+    await waitUntilActive(appState);
+    await permissions.requestBackgroundLocation();
   }
 
   return (
@@ -60,17 +64,13 @@ export function PreferencesCard() {
         />
         <LanguageRow />
       </ListCard>
-      {/* Google Play requires this disclosure before the background location prompt. */}
-      <ConfirmSheet
-        isOpen={isDisclosureOpen}
-        icon={MapPin}
-        title={t('permissions.locationSheet.title')}
-        message={t('permissions.locationSheet.message')}
-        confirmLabel={t('permissions.locationSheet.confirm')}
-        cancelLabel={t('common:notNow')}
-        onConfirm={() => void requestLocation()}
-        onClose={() => setIsDisclosureOpen(false)}
-      />
+      {isDisclosureOpen && (
+        <LocationDisclosureSheet
+          onAccept={() => void requestLocation()}
+          onDecline={closeDisclosure}
+          onClose={closeDisclosure}
+        />
+      )}
     </>
   );
 }

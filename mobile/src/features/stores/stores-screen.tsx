@@ -8,7 +8,6 @@ import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { Sheet } from '../../ui/sheet.tsx';
 import { SkeletonList } from '../../ui/skeleton.tsx';
 import { usePendingAction } from '../../ui/use-pending-action.ts';
 import { useRefreshControl } from '../../ui/use-refresh-control.tsx';
@@ -17,7 +16,7 @@ import { useIsOnline } from '../runtime/use-is-online.ts';
 import { useStore } from '../runtime/use-store.ts';
 import { LinkSections } from './link-sections.tsx';
 import { LinkSheet } from './link-sheet.tsx';
-import { RequestForm } from './request-form.tsx';
+import { RequestSheet } from './request-sheet.tsx';
 
 export function StoresScreen() {
   const { t } = useTranslation(['stores', 'common']);
@@ -61,14 +60,7 @@ export function StoresScreen() {
           onClose={() => setSelectedLinkId(null)}
         />
       )}
-      <Sheet
-        isOpen={isRequestOpen}
-        title={t('request.title')}
-        message={t('request.message')}
-        onClose={() => setIsRequestOpen(false)}
-      >
-        <RequestForm onSent={() => setIsRequestOpen(false)} />
-      </Sheet>
+      <RequestSheet isOpen={isRequestOpen} onClose={() => setIsRequestOpen(false)} />
     </Screen>
   );
 }

@@ -51,12 +51,6 @@ export const settings = {
       approximate: 'Turn on precise location, or the crew can’t see you.',
       serviceOff: 'Location is switched off on this phone.',
     },
-    locationSheet: {
-      title: 'Location during trips',
-      message:
-        'This app collects your location so the crew and the seller can follow your trip, even when the app is closed or not in use. Sharing starts when you tap “I’m on my way” and stops at handover.',
-      confirm: 'Continue',
-    },
   },
   language: {
     title: 'Language',

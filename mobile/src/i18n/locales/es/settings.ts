@@ -51,12 +51,6 @@ export const settings = {
       approximate: 'Activa la ubicación exacta o la tripulación no te verá.',
       serviceOff: 'La ubicación está desactivada en este teléfono.',
     },
-    locationSheet: {
-      title: 'Ubicación en los trayectos',
-      message:
-        'Esta app recoge tu ubicación para que la tripulación y el vendedor sigan tu trayecto, incluso cerrada o sin usar. Se comparte desde que sales hasta la entrega.',
-      confirm: 'Continuar',
-    },
   },
   language: {
     title: 'Idioma',

@@ -53,12 +53,6 @@ export const settings = {
       approximate: 'Activez la position exacte, sinon l’équipage ne vous voit pas.',
       serviceOff: 'La localisation est désactivée sur ce téléphone.',
     },
-    locationSheet: {
-      title: 'Position pendant les trajets',
-      message:
-        'Cette app collecte votre position pour que l’équipage et le vendeur suivent votre trajet, même quand elle est fermée ou inutilisée. Le partage commence à votre départ et s’arrête à la remise.',
-      confirm: 'Continuer',
-    },
   },
   language: {
     title: 'Langue',
@@ -87,8 +81,9 @@ export const settings = {
   },
   unsentGuard: {
     title: 'Tout n’est pas envoyé',
-    signOut: 'La déconnexion l’efface définitivement de ce téléphone. Envoyez-le d’abord.',
-    deleteAccount: 'La suppression du compte l’efface définitivement. Envoyez-le d’abord.',
+    signOut: 'La déconnexion efface définitivement ces éléments. Envoyez-les d’abord.',
+    deleteAccount:
+      'La suppression du compte efface définitivement ces éléments. Envoyez-les d’abord.',
     erase: 'Continuer sans envoyer',
     lossTitle: 'Ceci sera perdu',
   },

@@ -52,12 +52,6 @@ export const settings = {
       approximate: 'Attiva la posizione esatta, altrimenti l’equipaggio non ti vede.',
       serviceOff: 'La localizzazione è disattivata su questo telefono.',
     },
-    locationSheet: {
-      title: 'Posizione durante i viaggi',
-      message:
-        'Questa app raccoglie la tua posizione perché equipaggio e venditore seguano il viaggio, anche quando è chiusa o non in uso. La condivisione inizia alla partenza e termina alla consegna.',
-      confirm: 'Continua',
-    },
   },
   language: {
     title: 'Lingua',

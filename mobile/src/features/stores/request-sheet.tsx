@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRequestErrorKey } from '../../i18n/get-request-error-key.ts';
 import { Button } from '../../ui/button.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { announce } from '../../ui/use-announcement.ts';
 import { usePendingAction } from '../../ui/use-pending-action.ts';
@@ -11,11 +12,40 @@ import { useAccount } from '../runtime/use-account.ts';
 
 const REQUEST_REFUSALS = ['store_not_found', 'already_requested', 'already_linked'] as const;
 
+/** Stays mounted while closed, so that closing it by accident loses no typed text. */
+export function RequestSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
+  const { t } = useTranslation('stores');
+  const [draftText, setDraftText] = useState('');
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={t('request.title')}
+      message={t('request.message')}
+      onClose={onClose}
+    >
+      <RequestForm
+        initialText={draftText}
+        onChangeText={setDraftText}
+        onSent={() => {
+          setDraftText('');
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}
+
+interface RequestFormProps {
+  initialText: string;
+  onChangeText: (text: string) => void;
+  onSent: () => void;
+}
+
 /** One field takes either identifier, because only an email contains "@". */
-export function RequestForm({ onSent }: { onSent: () => void }) {
+function RequestForm({ initialText, onChangeText, onSent }: RequestFormProps) {
   const { t } = useTranslation(['stores', 'common']);
   const account = useAccount();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const [isSending, runAction] = usePendingAction();
 
@@ -50,6 +80,7 @@ export function RequestForm({ onSent }: { onSent: () => void }) {
         value={text}
         onChangeText={(nextText) => {
           setText(nextText);
+          onChangeText(nextText);
           setError(null);
         }}
         onSubmitEditing={() => runAction(sendRequest)}
