@@ -1,7 +1,7 @@
 import type { Delivery, DriverProfile } from '@yacht-delivery/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getBerthLayout } from '../../ui/berth-layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
@@ -12,8 +12,11 @@ const BERTH_FONT_SIZES = { short: 96, medium: 68, long: 44, unbounded: 32 };
 const MAX_LARGE_PLATE_LENGTH = 10;
 const NOTCH_RADIUS = 12;
 
-/** The values already read at arm's length, and more would split their words. */
-const MAX_VALUE_FONT_SCALE = 1.25;
+/** On a shorter screen the values shrink, so that the whole card shows without scrolling. */
+const FULL_SIZE_WINDOW_HEIGHT = 844;
+
+/** The card already reads at arm's length, and more would push fields off the screen. */
+const MAX_CARD_FONT_SCALE = 1.25;
 
 /** For a guard to read through a van's window. */
 export function GateCard({
@@ -78,7 +81,12 @@ interface FieldProps {
 function Field({ label, color = 'textMuted', children }: FieldProps) {
   return (
     <View accessible>
-      <Text variant="secondary" weight="semibold" color={color}>
+      <Text
+        variant="secondary"
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
+      >
         {label}
       </Text>
       {children}
@@ -87,12 +95,13 @@ function Field({ label, color = 'textMuted', children }: FieldProps) {
 }
 
 function Value({ text, fontSize, color }: { text: string; fontSize: number; color?: ColorName }) {
+  const size = fontSize * Math.min(useWindowDimensions().height / FULL_SIZE_WINDOW_HEIGHT, 1);
   return (
     <Text
       weight="extrabold"
       color={color}
-      maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
-      style={{ fontSize, lineHeight: Math.round(fontSize * 1.2), letterSpacing: -fontSize / 50 }}
+      maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
+      style={{ fontSize: size, lineHeight: Math.round(size * 1.2), letterSpacing: -size / 50 }}
     >
       {text}
     </Text>
@@ -107,11 +116,18 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   destination: {
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.xl,
     paddingVertical: 20,
     backgroundColor: colors.accent,
   },
-  identity: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md, padding: SPACING.xl },
+  identity: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: 20,
+  },
   notch: {
     position: 'absolute',
     top: -NOTCH_RADIUS,
