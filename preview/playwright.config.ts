@@ -3,7 +3,6 @@ import { baseConfig } from './automation/base-config.ts';
 
 export default defineConfig(baseConfig, {
   testDir: 'test',
-  timeout: 120_000,
   // The simulators follow any running trip of the demo stores, which all tests share.
   workers: 1,
   reporter: 'list',

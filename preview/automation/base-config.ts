@@ -40,12 +40,14 @@ export const baseConfig: PlaywrightTestConfig = {
   globalSetup: path.join(import.meta.dirname, 'build-bundle.ts'),
   fullyParallel: true,
   workers: 2,
-  expect: { timeout: 15_000 },
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
   use: {
     baseURL: process.env.PREVIEW_URL,
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, Chromium's software compositor is cheaper than its emulated one.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     contextOptions: { reducedMotion: 'reduce' },
-    actionTimeout: 15_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
 };

@@ -31,7 +31,7 @@ function createEmail(prefix: string): string {
   return `${prefix}${randomInt(36 ** 5).toString(36)}@example.com`;
 }
 
-export async function readLoginCode(email: string): Promise<string> {
+async function readLoginCode(email: string): Promise<string> {
   const { items } = await createClient()(devRoutes.listMail, { query: { to: email } });
   const loginCode = items.find((mail) => mail.loginCode)?.loginCode;
   if (!loginCode) throw new Error(`No login code was mailed to ${email}`);

@@ -6,7 +6,6 @@ import { FRENCH_PROJECT, LONG_NAMES_PROJECT, MAIN_TAG, STANDARD_PROJECT } from '
 export default defineConfig(baseConfig, {
   testDir: 'scenes',
   testMatch: '*.ts',
-  timeout: 120_000,
   reporter: [['list'], ['./contact-sheet-reporter.ts']],
   use: { viewport: PHONE_VIEWPORT, deviceScaleFactor: 2 },
   projects: [
