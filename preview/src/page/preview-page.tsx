@@ -7,6 +7,7 @@ import { devRoutes } from '../../../server/dev/dev-route-definitions.ts';
 import { Column } from '../components/column.tsx';
 import '../components/components.css';
 import { ErrorNotice } from '../components/error-notice.tsx';
+import '../components/form.css';
 import type { Phone } from '../phone/create-phone.ts';
 import { PHONE_WINDOW_NAME } from '../phone/phone-state.ts';
 import { createClient } from '../simulators/caller.ts';
