@@ -84,7 +84,6 @@ export type DeliveryUpdate = z.infer<typeof deliveryUpdateSchema>;
 export const destinationUpdateSchema = z
   .object({ ...destinationFields, marina: nameSchema.optional().describe('Seller only.') })
   .refine(hasCompleteGatePoint, INCOMPLETE_GATE_POINT);
-export type DestinationUpdate = z.infer<typeof destinationUpdateSchema>;
 
 export const acknowledgementSchema = z.object({ destinationVersion: z.int32().min(1) });
 

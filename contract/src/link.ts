@@ -3,7 +3,7 @@ import { driverProfileSchema } from './driver.ts';
 import { emailSchema, idSchema, timestampSchema } from './primitives.ts';
 import { storeCodeSchema } from './seller.ts';
 
-export const linkStatusSchema = z.enum(['pending', 'active', 'declined', 'removed']);
+const linkStatusSchema = z.enum(['pending', 'active', 'declined', 'removed']);
 export type LinkStatus = z.infer<typeof linkStatusSchema>;
 
 export const sellerLinkSchema = z.object({

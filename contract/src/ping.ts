@@ -23,7 +23,6 @@ export const pingBatchSchema = z.object({
   deliveryId: idSchema,
   pings: z.array(pingUploadSchema).min(1).max(LIMITS.maxPingsPerBatch),
 });
-export type PingBatch = z.infer<typeof pingBatchSchema>;
 
 export const pingBatchResultSchema = z.object({
   deliveryState: deliveryStateSchema,

@@ -11,7 +11,6 @@ import {
 import { signatureDraftSchema, signatureSchema } from './signature.ts';
 
 export const discrepancyReasonSchema = z.enum(['missing', 'damaged', 'refused']);
-export type DiscrepancyReason = z.infer<typeof discrepancyReasonSchema>;
 
 const quantitySchema = z.int().min(0).max(LIMITS.maxQuantity);
 
@@ -57,7 +56,6 @@ export const proofSummarySchema = z.object({
   isAfterCancellation: z.boolean(),
   discrepancyCount: z.int(),
 });
-export type ProofSummary = z.infer<typeof proofSummarySchema>;
 
 export const proofSchema = proofSummarySchema.extend({
   deliveryId: idSchema,

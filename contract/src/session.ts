@@ -3,7 +3,7 @@ import { driverSchema } from './driver.ts';
 import { LIMITS } from './limits.ts';
 import { emailSchema, localeSchema } from './primitives.ts';
 
-export const loginCodeSchema = z
+const loginCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${LIMITS.loginCodeLength}}$`), {

@@ -15,7 +15,7 @@ export const signatureDraftSchema = z.object({
 });
 export type Signature = z.infer<typeof signatureDraftSchema>;
 
-export function hasEnoughSignaturePoints(strokes: SignatureStroke[]): boolean {
+function hasEnoughSignaturePoints(strokes: SignatureStroke[]): boolean {
   const distinctPoints = new Set(strokes.flat().map(({ x, y }) => `${x},${y}`));
   return distinctPoints.size >= LIMITS.minSignaturePointCount;
 }

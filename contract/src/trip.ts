@@ -3,7 +3,7 @@ import { DURATIONS } from './limits.ts';
 import { idSchema, noteSchema, timestampSchema } from './primitives.ts';
 
 /** Tells seller and crew why there is no position, or why it has gaps. */
-export const locationStatusSchema = z.enum([
+const locationStatusSchema = z.enum([
   'sharing',
   'foreground_only',
   'waiting_for_gps',

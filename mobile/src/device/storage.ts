@@ -9,7 +9,7 @@ export interface KeyValueStorage {
 /** Rejects while the keychain is locked. Its values can survive an uninstall. */
 export type SecureStorage = Omit<KeyValueStorage, 'getAllKeys'>;
 
-export interface TemporaryPhoto {
+interface TemporaryPhoto {
   uri: string;
   sizeBytes: number;
 }
