@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { onTestFinished } from 'vitest';
+import { afterAll, onTestFinished } from 'vitest';
 import rootPackage from '../../package.json' with { type: 'json' };
 import { createDatabase, createPool } from '../src/database/connection.ts';
 import { createLogger } from '../src/logger.ts';
@@ -15,9 +15,18 @@ const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
 /** A process start takes several seconds on a loaded machine. */
 export const PROCESS_TEST_OPTIONS = { timeout: 120_000 };
 
+type DeferCleanup = (cleanup: () => Promise<void> | void) => void;
+
+/** For a deployment that the tests of the current suite share. */
+export function createSuiteCleanup(): DeferCleanup {
+  const resources = new AsyncDisposableStack();
+  afterAll(() => resources.disposeAsync());
+  return (cleanup) => resources.defer(cleanup);
+}
+
 /** Runs the start script in a shell as npm does, but without npm, which cannot forward SIGKILL. */
-async function spawnServer(variables: Record<string, string>) {
-  const child = spawn(rootPackage.scripts.start.replace(/^node/, 'exec node'), {
+async function spawnServer(variables: Record<string, string>, deferCleanup: DeferCleanup) {
+  const child = spawn(rootPackage.scripts.start, {
     shell: true,
     cwd: ROOT_DIRECTORY,
     env: {
@@ -31,7 +40,7 @@ async function spawnServer(variables: Record<string, string>) {
     child.kill(signal);
     return exitCode;
   };
-  onTestFinished(async () => void (await stop('SIGKILL')));
+  deferCleanup(async () => void (await stop('SIGKILL')));
 
   let errorOutput = '';
   child.stderr.on('data', (chunk) => (errorOutput += chunk));
@@ -45,16 +54,16 @@ async function spawnServer(variables: Record<string, string>) {
   return { url, stop };
 }
 
-/** A database, a storage directory and SMTP for production processes. All end with the test. */
-export async function createDeployment() {
+/** A database, a storage directory and SMTP for production processes. */
+export async function createDeployment(deferCleanup: DeferCleanup = onTestFinished) {
   const { smtp, variables, close } = await createTestEnvironment();
-  onTestFinished(close);
+  deferCleanup(close);
   const pool = await createPool(variables.DATABASE_URL, createLogger('silent'));
-  onTestFinished(() => pool.end());
+  deferCleanup(() => pool.end());
 
   /** The result works as a factory's `ApiTarget`, and its clients follow it through `restart`. */
   async function startProcess(overrides: Record<string, string> = {}) {
-    const start = () => spawnServer({ ...variables, ...overrides });
+    const start = () => spawnServer({ ...variables, ...overrides }, deferCleanup);
     const server = {
       ...(await start()),
       smtp,

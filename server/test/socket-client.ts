@@ -18,9 +18,12 @@ export class SocketClient {
 
   constructor(apiUrl: string) {
     this.socket = new WebSocket(getRealtimeUrl(apiUrl));
-    this.socket.on('message', (data) =>
-      this.frames.push(serverFrameSchema.parse(JSON.parse(String(data)))),
-    );
+    this.socket.on('message', (data) => {
+      const frame = JSON.parse(String(data));
+      // The parsed result is not kept, because parsing would hide a leaked field.
+      serverFrameSchema.parse(frame);
+      this.frames.push(frame);
+    });
     this.closed = new Promise((resolve) => this.socket.on('close', resolve));
   }
 

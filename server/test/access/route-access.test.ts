@@ -1,4 +1,4 @@
-import { routes } from '@yacht-delivery/contract';
+import { encodeRequest, routes } from '@yacht-delivery/contract';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createFixture, getFixtureState, ROUTE_SAMPLES } from '../route-samples.ts';
@@ -52,9 +52,16 @@ describe.each(Object.entries(ACCESS_TABLE))('%s', (name, { roles, foreignCode })
     await expect(sendSample(name, target, token)).rejects.toMatchObject({ code });
   }
 
-  test.each(roles)('accepts its own %s', async (role) => {
+  test.each(roles)("gives its own %s the contract's fields and no others", async (role) => {
+    const route = routes[name];
     const fixture = await createFixture(server, getFixtureState(name));
-    await expect(sendSample(name, fixture, fixture.tokens[role])).resolves.toBeDefined();
+    const input = await ROUTE_SAMPLES[name](fixture);
+    const { path, request } = encodeRequest(route, input, fixture.tokens[role]);
+    const response = await server.fetch(path, request);
+    expect(response.status).toBe(route.status ?? 200);
+    if (!route.response) return;
+    const body = await response.json();
+    expect(body).toEqual(route.response.parse(body));
   });
 
   test.each(invalidCredentials)('answers %s with unauthenticated', (_description, token) =>

@@ -1,10 +1,10 @@
 import { routes } from '@yacht-delivery/contract';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { holdDeliveryLock, waitForBlockedStatements } from '../database-locks.ts';
 import { createEmail } from '../factories.ts';
 import { createScenario } from '../scenario.ts';
-import { createDeployment, PROCESS_TEST_OPTIONS } from '../server-process.ts';
+import { createDeployment, createSuiteCleanup, PROCESS_TEST_OPTIONS } from '../server-process.ts';
 import { connectSocket } from '../socket-client.ts';
 import { startTestServer } from '../test-server.ts';
 import { startDatabaseProxy } from './database-proxy.ts';
@@ -13,10 +13,10 @@ import { startUploadLoad } from './upload-load.ts';
 const SERVICE_UNAVAILABLE = { status: 503, code: 'service_unavailable' };
 
 /** Cuts a production process off from PostgreSQL during uploads, then restores the route. */
-async function runOutage() {
-  const { database, variables, startProcess } = await createDeployment();
+async function runOutage(deferCleanup) {
+  const { database, variables, startProcess } = await createDeployment(deferCleanup);
   const proxy = await startDatabaseProxy(variables.DATABASE_URL);
-  onTestFinished(proxy.disconnect);
+  deferCleanup(proxy.disconnect);
   const server = await startProcess({ DATABASE_URL: proxy.url });
   const load = await startUploadLoad(server);
 
@@ -28,18 +28,26 @@ async function runOutage() {
 }
 
 describe('a PostgreSQL outage during uploads', PROCESS_TEST_OPTIONS, () => {
+  const deferCleanup = createSuiteCleanup();
+  let outage;
+  beforeAll(async () => {
+    outage = await runOutage(deferCleanup);
+  }, PROCESS_TEST_OPTIONS.timeout);
+
   test('loses nothing that was acknowledged', async () => {
-    const { database, expectAcknowledgedUploads } = await runOutage();
-    await expectAcknowledgedUploads(database);
+    await outage.expectAcknowledgedUploads(outage.database);
   });
 
-  test('ends with events and jobs working again, without a restart', async () => {
-    const { server, seller, sendMessage } = await runOutage();
+  test('is followed by working sockets, without a restart', async () => {
+    const { server, seller, sendMessage } = outage;
     const connect = () => connectSocket(server.url, seller.apiKey, `seller:${seller.id}`);
     const client = await vi.waitFor(connect, 15_000);
     const message = await sendMessage(seller);
     expect((await client.waitForFrame('message.created')).message).toEqual(message);
+  });
 
+  test('is followed by working jobs, without a restart', async () => {
+    const { server, seller } = outage;
     const email = createEmail();
     await seller.api(routes.inviteDriver, { body: { email } });
     await expect.poll(() => server.smtp.mails.map((mail) => mail.to)).toContain(email);

@@ -1,6 +1,6 @@
 import { routes } from '@yacht-delivery/contract';
 import sharp from 'sharp';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import type { Database } from '../../src/database/connection.ts';
 import { buildDelivery, buildPing, buildProof, createJpeg, type ApiTarget } from '../factories.ts';
 import { createScenario } from '../scenario.ts';
@@ -49,11 +49,10 @@ export async function startUploadLoad(server: ApiTarget) {
   }
 
   const errors = Promise.all([uploadPings, uploadMessage, uploadProof].map(repeatUntilError));
-  await expect
-    .poll(() => Math.min(...Object.values(acknowledgedIds).map((ids) => ids.length)), {
-      timeout: 60_000,
-    })
-    .toBeGreaterThanOrEqual(MIN_ACKNOWLEDGED_COUNT);
+  await vi.waitUntil(
+    () => Object.values(acknowledgedIds).every((ids) => ids.length >= MIN_ACKNOWLEDGED_COUNT),
+    60_000,
+  );
 
   async function expectAcknowledgedUploads(database: Database) {
     const { pings: locationPings, messages, proofs, photos } = acknowledgedIds;

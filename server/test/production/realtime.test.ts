@@ -1,10 +1,10 @@
 import { routes } from '@yacht-delivery/contract';
 import { randomBytes } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { publishEvent } from '../../src/realtime/events.ts';
 import { buildPing } from '../factories.ts';
 import { createScenario } from '../scenario.ts';
-import { createDeployment, PROCESS_TEST_OPTIONS } from '../server-process.ts';
+import { createDeployment, createSuiteCleanup, PROCESS_TEST_OPTIONS } from '../server-process.ts';
 import { connectSocket } from '../socket-client.ts';
 
 const POLICY_VIOLATION = 1008;
@@ -12,9 +12,17 @@ const POLICY_VIOLATION = 1008;
 const MAX_FRAME_COUNT = 500;
 
 describe('/realtime in production', PROCESS_TEST_OPTIONS, () => {
+  const deferCleanup = createSuiteCleanup();
+  let deployment, server, otherServer;
+  beforeAll(async () => {
+    deployment = await createDeployment(deferCleanup);
+    [server, otherServer] = await Promise.all([
+      deployment.startProcess(),
+      deployment.startProcess(),
+    ]);
+  }, PROCESS_TEST_OPTIONS.timeout);
+
   test('every kind of event posted to one process reaches a socket on another', async () => {
-    const { startProcess } = await createDeployment();
-    const [server, otherServer] = await Promise.all([startProcess(), startProcess()]);
     const scenario = await createScenario(server);
     const { driver, seller, crew, params } = scenario;
     const client = await connectSocket(otherServer.url, crew.token, `delivery:${params.id}`);
@@ -32,8 +40,6 @@ describe('/realtime in production', PROCESS_TEST_OPTIONS, () => {
   });
 
   test('a socket that stops reading is closed while another keeps receiving', async () => {
-    const { database, startProcess } = await createDeployment();
-    const server = await startProcess();
     const { seller, sendMessage } = await createScenario(server);
     // Published directly and longer than the API allows, to fill the buffers in few frames.
     const message = { ...(await sendMessage(seller)), body: randomBytes(32_000).toString('hex') };
@@ -45,7 +51,7 @@ describe('/realtime in production', PROCESS_TEST_OPTIONS, () => {
     const isSlowSocketOpen = () => slowClient.socket.readyState === slowClient.socket.OPEN;
     const event = { kind: 'frame', frame: { type: 'message.created', message }, topics: [topic] };
     for (let count = 0; count < MAX_FRAME_COUNT && isSlowSocketOpen(); count += 1) {
-      await publishEvent(database, event);
+      await publishEvent(deployment.database, event);
       await client.waitForFrame('message.created');
       // A paused client learns of the closure only from a failed write.
       slowClient.send({ type: 'heartbeat' });

@@ -1,39 +1,38 @@
+import { routes } from '@yacht-delivery/contract';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { createTemporaryDatabase } from '../../dev/database-admin.ts';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { devRoutes } from '../../dev/dev-route-definitions.ts';
-import { createSeller } from '../factories.ts';
-import { createDeployment, PROCESS_TEST_OPTIONS } from '../server-process.ts';
+import { createDeployment, createSuiteCleanup, PROCESS_TEST_OPTIONS } from '../server-process.ts';
 
-describe('npm start', PROCESS_TEST_OPTIONS, () => {
-  test('migrates an empty database when three processes start simultaneously', async () => {
-    const { startProcess } = await createDeployment();
-    const emptyDatabase = await createTemporaryDatabase();
-    onTestFinished(emptyDatabase.drop);
-    const start = () => startProcess({ DATABASE_URL: emptyDatabase.url });
-    for (const server of await Promise.all([start(), start(), start()])) {
-      expect(await createSeller(server)).toHaveProperty('storeCode');
+describe('three simultaneous starts on an empty database', PROCESS_TEST_OPTIONS, () => {
+  const deferCleanup = createSuiteCleanup();
+  let deployment, servers;
+  beforeAll(async () => {
+    deployment = await createDeployment(deferCleanup);
+    const { database, startProcess } = deployment;
+    await sql`drop schema public, pgboss cascade; create schema public`.execute(database);
+    servers = await Promise.all([startProcess(), startProcess(), startProcess()]);
+  }, PROCESS_TEST_OPTIONS.timeout);
+
+  test('all migrate and serve', async () => {
+    for (const server of servers) {
+      expect(await server.createClient()(routes.getHealth, {})).toEqual({ status: 'ok' });
     }
   });
 
-  test('serves no dev route', async () => {
-    const server = await (await createDeployment()).startProcess();
-    for (const route of Object.values(devRoutes)) {
-      await expect(server.createClient()(route, {})).rejects.toMatchObject({ code: 'not_found' });
-    }
+  test.each(Object.values(devRoutes))('serve no $path', async (route) => {
+    await expect(servers[0].createClient()(route, {})).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  test('creates no demo data', async () => {
-    const { database, startProcess } = await createDeployment();
-    await startProcess();
-    const { rows } = await sql`select from drivers union all select from sellers`.execute(database);
-    expect(rows).toEqual([]);
+  test('create no demo data', async () => {
+    const statement = sql`select from drivers union all select from sellers`;
+    expect((await statement.execute(deployment.database)).rows).toEqual([]);
   });
+});
 
-  test('exits with 1 and names a missing variable', async () => {
-    const { startProcess } = await createDeployment();
-    await expect(startProcess({ JWT_SECRET: '' })).rejects.toThrow(
-      'The server exited with 1: JWT_SECRET is required',
-    );
-  });
+test('a start without a variable exits with 1 and names it', PROCESS_TEST_OPTIONS, async () => {
+  const { startProcess } = await createDeployment();
+  await expect(startProcess({ JWT_SECRET: '' })).rejects.toThrow(
+    'The server exited with 1: JWT_SECRET is required',
+  );
 });
