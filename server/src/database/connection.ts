@@ -1,7 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { toTimestamp } from '../time.ts';
+import { MINUTE_MS, toTimestamp } from '../time.ts';
 import type { Tables } from './tables.ts';
 
 export type Database = Kysely<Tables>;
@@ -14,14 +14,15 @@ export const CONNECTION_OPTIONS = {
   idle_in_transaction_session_timeout: 60_000,
 };
 
-const MAX_POOL_SIZE = 16;
+// pg closes an idle connection after 10 s by default, and the next burst then waits for a new one.
+const POOL_OPTIONS = { max: 16, idleTimeoutMillis: 10 * MINUTE_MS };
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, toTimestamp);
 
 /** Rejects with a message that names DATABASE_URL when the first connection fails. */
 export async function createPool(connectionString: string, logger: Logger): Promise<pg.Pool> {
-  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, connectionString, types, max: MAX_POOL_SIZE });
+  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, ...POOL_OPTIONS, connectionString, types });
   const logError = (error: Error) => logger.warn({ err: error }, 'Lost a PostgreSQL connection');
   // An 'error' event without a listener ends the process. The pool's covers only idle clients.
   pool.on('error', logError);

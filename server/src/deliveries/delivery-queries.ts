@@ -110,8 +110,10 @@ export function listDriverDeliveries(
   now: Timestamp,
 ): Promise<Delivery[]> {
   const retentionStart = addMilliseconds(now, -DURATIONS.completedDeliveryRetentionMs);
+  // The link's driverId is redundant, but without it PostgreSQL reads every driver's links.
   return selectDeliveries(database)
     .where(isReadableBy(driver))
+    .where('sellerLinks.driverId', '=', driver.id)
     .where(eb('completedAt', 'is', null).or('completedAt', '>', retentionStart))
     .orderBy('windowStart')
     .orderBy('deliveries.id')

@@ -1,5 +1,5 @@
 import type { FastifySchemaCompiler } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { HttpError } from './http-error.ts';
 
 type Issue = z.core.$ZodIssue;
@@ -97,13 +97,14 @@ function describeIssues(issues: Issue[], input: unknown): string {
   return issue ? describeIssue(issue, input) : 'body is invalid';
 }
 
-export const compileValidator: FastifySchemaCompiler<z.ZodType> =
-  ({ schema }) =>
-  (data: unknown) => {
+export const compileValidator: FastifySchemaCompiler<z.ZodType> = ({ schema }) => {
+  const compiledSchema = z.compile(schema);
+  return (data: unknown) => {
     const input = data ?? {};
-    const result = schema.safeParse(input);
+    const result = compiledSchema.safeParse(input);
     if (result.success) return { value: result.data };
     return {
       error: new HttpError('validation_failed', describeIssues(result.error.issues, input)),
     };
   };
+};

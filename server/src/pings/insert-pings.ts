@@ -23,21 +23,22 @@ const INSERT_PINGS_SQL = `
     where deliveries.id = $3 and deliveries.driver_id = $2 and seller_links.was_active
       and exists (select from session)
   ), trip as (
-    select id, started_at, ended_at from trips
-    where delivery_id = (select id from delivery) for share
+    select trips.id, started_at, ended_at, least(
+      ended_at, delivered_at, started_at + interval '${DURATIONS.tripTimeoutMs} milliseconds'
+    ) as last_ping_at
+    from trips join delivery on delivery.id = trips.delivery_id for share of trips
   ), ping as (
-    select upload.*, recorded_at, exists (
-      select from trip where recorded_at between started_at and least(
-        ended_at,
-        started_at + interval '${DURATIONS.tripTimeoutMs} milliseconds',
-        (select delivered_at from delivery))
+    select upload.*, exists (
+      select from trip where recorded_at between started_at and last_ping_at
     ) as is_inside_trip
-    from json_to_recordset($4) as upload(
-      id uuid, lat float8, lng float8, "accuracyM" float8, "speedMps" float8, "recordedAt" float8
-    ), to_timestamp("recordedAt" / 1000) as recorded_at
+    from (
+      select *, to_timestamp(time_ms / 1000) as recorded_at
+      from unnest($4::uuid[], $5::float8[], $6::float8[], $7::float8[], $8::float8[], $9::float8[])
+        as columns(id, lat, lng, accuracy_m, speed_mps, time_ms)
+    ) as upload
   ), inserted as (
     insert into location_pings (id, delivery_id, lat, lng, accuracy_m, speed_mps, recorded_at)
-    select id, $3, lat, lng, "accuracyM", "speedMps", recorded_at from ping where is_inside_trip
+    select id, $3, lat, lng, accuracy_m, speed_mps, recorded_at from ping where is_inside_trip
     on conflict (id) do nothing
     returning *
   ), latest as (
@@ -74,6 +75,19 @@ interface InsertResult {
   latestPing: LatestPing | undefined;
 }
 
+/** One array per column, which PostgreSQL parses in a fraction of the time that JSON takes. */
+function toColumns(pings: PingUpload[]) {
+  return [
+    pings.map((ping) => ping.id),
+    pings.map((ping) => ping.lat),
+    pings.map((ping) => ping.lng),
+    pings.map((ping) => ping.accuracyM),
+    pings.map((ping) => ping.speedMps),
+    // Epoch times, since PostgreSQL cannot parse every ISO 8601 year and offset.
+    pings.map((ping) => Date.parse(ping.recordedAt)),
+  ];
+}
+
 /** Uses pg directly because Kysely cannot name a statement, and planning this one is costly. */
 export async function insertPings(
   pool: Pool,
@@ -81,12 +95,10 @@ export async function insertPings(
   deliveryId: string,
   pings: PingUpload[],
 ): Promise<InsertResult> {
-  // Epoch times, since PostgreSQL cannot parse every ISO 8601 year and offset.
-  const uploads = pings.map((ping) => ({ ...ping, recordedAt: Date.parse(ping.recordedAt) }));
   const { rows } = await pool.query<ResultRow>({
     name: 'insert-pings',
     text: INSERT_PINGS_SQL,
-    values: [driver.credentialId, driver.id, deliveryId, JSON.stringify(uploads)],
+    values: [driver.credentialId, driver.id, deliveryId, ...toColumns(pings)],
   });
   if (!rows[0]) throw createUnauthenticatedError();
   const { deliveryState, sellerId, outsideTripIds, tripId, ...ping } = rows[0];

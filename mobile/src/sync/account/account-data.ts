@@ -50,8 +50,8 @@ export async function loadAccountData(environment: AccountEnvironment) {
   // Deliveries with unfinished local work stay on the phone when the server stops listing them.
   const toStableSet = createStableSet();
   const retainedIds = deriveStore([outbox.items, drafts.entries, localTrip], () => {
-    const records = [...outbox.items.get(), localTrip.get()];
-    const deliveryIds = records.flatMap((record) => record?.deliveryId ?? []);
+    const records = [...outbox.items.get(), localTrip.get()].filter((record) => record !== null);
+    const deliveryIds = records.map((record) => record.deliveryId);
     return toStableSet([...deliveryIds, ...drafts.entries.get().keys()]);
   });
 
