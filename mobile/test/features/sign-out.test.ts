@@ -59,6 +59,16 @@ describe('sign-out', () => {
     expect(screen.queryByRole('button', { name: /sign out/i })).toBeNull();
   });
 
+  test('names an unconfirmed handover as a loss', async () => {
+    const { account, delivery } = await renderSettings();
+    await account.setSignedName(delivery.id, 'Anna Lindqvist');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('1 unconfirmed handover')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Erase and sign out' })).toBeOnTheScreen();
+  });
+
   test('is unblocked by "Send now"', async () => {
     const { restoreNetwork } = await renderSettingsWithQueuedMessage();
     await pressButton('Sign out');

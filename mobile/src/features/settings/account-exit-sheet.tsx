@@ -74,14 +74,19 @@ function UnsentWorkGuard({
 function ExitConfirmation({ exit, summary, onClose }: StepProps) {
   const { t } = useTranslation(['settings', 'common']);
   const runtime = useRuntime();
+  const account = useAccount();
   const breakdown = useOutboxBreakdown(summary);
   const yachtName = useStoreSelector(
-    useAccount().deliveries,
+    account.deliveries,
     (deliveries) => findEnRouteDelivery(deliveries)?.yachtName,
   );
+  // A draft is not in the outbox, and can hold the only copy of a photo and a signature.
+  const draftCount = useStoreSelector(account.drafts, (drafts) => drafts.size);
   const [failure, setFailure] = useState<ApiFailure | null>(null);
   const [isPending, runAction] = usePendingAction();
-  const hasUnsentItems = summary.totalCount > 0;
+  const draftText = draftCount > 0 && t('unsentGuard.drafts', { count: draftCount });
+  const lossText = [draftText, breakdown].filter(Boolean).join(', ');
+  const hasDataLoss = lossText !== '';
 
   async function deleteAccount() {
     setFailure(null);
@@ -94,19 +99,19 @@ function ExitConfirmation({ exit, summary, onClose }: StepProps) {
       icon={exit === 'signOut' ? LogOut : Trash2}
       title={t(`${exit}.title`)}
       message={t(`${exit}.message`)}
-      confirmLabel={t(hasUnsentItems ? `${exit}.confirmLoss` : `${exit}.confirm`)}
-      isDestructive={hasUnsentItems || exit === 'deleteAccount'}
+      confirmLabel={t(hasDataLoss ? `${exit}.confirmLoss` : `${exit}.confirm`)}
+      isDestructive={hasDataLoss || exit === 'deleteAccount'}
       isBusy={isPending}
       onConfirm={() => runAction(exit === 'signOut' ? runtime.signOut : deleteAccount)}
       onClose={onClose}
     >
       {yachtName && <Banner tone="primary" icon={Truck} title={t(`${exit}.trip`, { yachtName })} />}
-      {hasUnsentItems && (
+      {hasDataLoss && (
         <Banner
           tone="danger"
           icon={TriangleAlert}
           title={t('unsentGuard.lossTitle')}
-          message={breakdown}
+          message={lossText}
         />
       )}
       {failure && <FieldError message={t(getRequestErrorKey(failure))} />}

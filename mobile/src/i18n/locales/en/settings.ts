@@ -82,6 +82,8 @@ export const settings = {
     signOut: 'Signing out erases it from this phone for good. Send it first.',
     deleteAccount: 'Deleting your account erases it for good. Send it first.',
     erase: 'Continue without sending',
+    drafts_one: '{{count, number}} unconfirmed handover',
+    drafts_other: '{{count, number}} unconfirmed handovers',
     lossTitle: 'This will be lost',
   },
   signOut: {

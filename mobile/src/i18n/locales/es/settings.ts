@@ -82,6 +82,8 @@ export const settings = {
     signOut: 'Al cerrar sesión se borra de este teléfono para siempre. Envíalo antes.',
     deleteAccount: 'Al eliminar la cuenta se borra para siempre. Envíalo antes.',
     erase: 'Continuar sin enviar',
+    drafts_one: '{{count, number}} entrega sin confirmar',
+    drafts_other: '{{count, number}} entregas sin confirmar',
     lossTitle: 'Esto se perderá',
   },
   signOut: {

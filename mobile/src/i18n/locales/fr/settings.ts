@@ -62,7 +62,7 @@ export const settings = {
     title: 'Votre profil',
     prompt: 'Nom, téléphone et plaque',
     visibility:
-      'Les équipages et les vendeurs voient ces informations, et votre laissez-passer les présente à la sécurité du port. L’équipage ne voit jamais votre e-mail.',
+      'Les équipages et les vendeurs voient ces informations, et votre badge les présente à la sécurité du port. L’équipage ne voit jamais votre e-mail.',
     displayName: 'Nom',
     phone: 'Téléphone',
     phoneHint: 'Avec l’indicatif, comme +33 6 12 34 56 78.',
@@ -85,6 +85,8 @@ export const settings = {
     deleteAccount:
       'La suppression du compte efface définitivement ces éléments. Envoyez-les d’abord.',
     erase: 'Continuer sans envoyer',
+    drafts_one: '{{count, number}} remise non confirmée',
+    drafts_other: '{{count, number}} remises non confirmées',
     lossTitle: 'Ceci sera perdu',
   },
   signOut: {

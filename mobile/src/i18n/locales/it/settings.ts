@@ -39,7 +39,7 @@ export const settings = {
     notifications: 'Notifiche',
     camera: 'Fotocamera',
     status: {
-      on: 'Attivo',
+      on: 'Sì',
       always: 'Sempre',
       whileUsing: 'Solo in uso',
       approximate: 'Approssimativa',
@@ -83,6 +83,8 @@ export const settings = {
     signOut: 'Uscendo verrà cancellato per sempre dal telefono. Prima invialo.',
     deleteAccount: 'Eliminando l’account verrà cancellato per sempre. Prima invialo.',
     erase: 'Continua senza inviare',
+    drafts_one: '{{count, number}} consegna non confermata',
+    drafts_other: '{{count, number}} consegne non confermate',
     lossTitle: 'Questo andrà perso',
   },
   signOut: {
