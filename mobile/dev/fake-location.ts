@@ -91,6 +91,8 @@ export function createFakeLocation(options: FakeLocationOptions): FakeLocation {
       })),
     async requestForegroundPermission() {
       await foregroundPermission.request();
+      // The driver accepts Android's dialog that switches location on.
+      if (platform === 'android' && hasForegroundPermission()) settings.isServiceEnabled = true;
     },
     async requestBackgroundPermission() {
       if (hasForegroundPermission()) await backgroundPermission.request();

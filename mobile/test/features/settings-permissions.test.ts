@@ -38,6 +38,16 @@ test.each(['Camera', 'Notifications'])('%s prompts while it is undetermined', as
   expect(await screen.findByRole('button', { name: `${title} On` })).toBeOnTheScreen();
 });
 
+test('the Location row switches location on in place on Android', async () => {
+  const device = createTestDevice({ platform: 'android' });
+  device.location.setServiceEnabled(false);
+  await renderSettings(device);
+
+  await pressButton(/^Location.*switched off/);
+
+  expect(await screen.findByRole('button', { name: /^Location.*Always/ })).toBeOnTheScreen();
+});
+
 test('a blocked permission opens the phone settings', async () => {
   const { device } = await renderSettings(createTestDevice({ permissionStatus: 'blocked' }));
 

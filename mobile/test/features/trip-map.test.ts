@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createManualClock, createOffsetClock } from '../../dev/fake-clock.ts';
 import { pressButton, waitUntilTextIsAbsent } from '../support/account-flows.ts';
 import { createTestDevice } from '../support/create-test-device.tsx';
@@ -57,6 +57,16 @@ describe('sharing banner', () => {
     expect(screen.getByText('Location not shared')).toBeOnTheScreen();
   });
 
+  test('"Switch location on" starts sharing on Android', async () => {
+    const device = createTestDevice({ platform: 'android' });
+    device.location.setServiceEnabled(false);
+    await renderTrip({ device });
+
+    await pressButton('Switch location on');
+
+    await waitFor(() => expect(device.location.isStarted()).toBe(true));
+  });
+
   test('"Allow location" starts sharing a trip that began without it', async () => {
     const device = createTestDevice();
     device.location.foregroundPermission.setStatus('denied');
@@ -84,6 +94,17 @@ describe('map', () => {
         gate: { lat: GATE.gateLat, lng: GATE.gateLng, label: 'Gate' },
       }),
     );
+  });
+
+  test('does not move the driver while another screen covers it', async () => {
+    const { device, account } = await renderTrip();
+    await pressButton('Hand over');
+    await screen.findByText('Photograph the goods');
+
+    await act(() => device.location.emitFixes([ROAD_POSITION]));
+
+    expect(account.tracking.get().position).toMatchObject(ROAD_POSITION);
+    expect(screen.getByTestId('map-view', { includeHiddenElements: true }).props.driver).toBeNull();
   });
 
   test('gives the distance and direction to the berth', async () => {

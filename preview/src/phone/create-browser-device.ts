@@ -60,7 +60,10 @@ export function createBrowserDevice(store: StoreApi<PhoneState>): FakeDevice & D
     location: {
       ...services.location,
       async requestForegroundPermission() {
-        await requestPermission(store, 'foregroundLocationPermission');
+        const status = await requestPermission(store, 'foregroundLocationPermission');
+        if (status === 'granted' && services.platform === 'android') {
+          store.setState({ isLocationServiceEnabled: true });
+        }
       },
       async requestBackgroundPermission() {
         if (store.getState().foregroundLocationPermission !== 'granted') return;

@@ -32,6 +32,15 @@ test.each([
   expect(await location.getPermission()).toMatchObject({ foreground: 'granted', isPrecise });
 });
 
+test('offers to switch location on after a granted request while it is off', async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue(GRANTED);
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  await location.requestForegroundPermission();
+
+  expect(Location.enableNetworkProviderAsync).toHaveBeenCalledTimes(1);
+});
+
 test('starts a foreground service with no distance filter on Android', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 

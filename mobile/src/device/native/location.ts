@@ -58,7 +58,11 @@ export const location: LocationService = {
     };
   },
   async requestForegroundPermission() {
-    await Location.requestForegroundPermissionsAsync();
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    // Android's page for the app has no location switch. This dialog has one, and iOS has none.
+    if (granted && !(await Location.hasServicesEnabledAsync())) {
+      await Location.enableNetworkProviderAsync();
+    }
   },
   async requestBackgroundPermission() {
     await Location.requestBackgroundPermissionsAsync();

@@ -19,6 +19,7 @@ import { useDevice, useRuntime } from '../runtime/runtime-context.tsx';
 import { useAccount } from '../runtime/use-account.ts';
 import { useCommand } from '../runtime/use-command.ts';
 import { useStoreSelector } from '../runtime/use-store.ts';
+import { usePermissionRemedies } from '../settings/use-permission-remedies.ts';
 import { StepScreen, StepTitle, type StepFrame } from './step-screen.tsx';
 
 interface CameraPageProps {
@@ -32,7 +33,7 @@ interface CameraPageProps {
 export function CameraPage(props: CameraPageProps) {
   const { t } = useTranslation(['handover', 'common']);
   const { permissions } = useRuntime();
-  const { urlOpener, reportError } = useDevice();
+  const { openAppSettings } = usePermissionRemedies();
   const permission = useStoreSelector(permissions.state, (state) => state.camera);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
@@ -49,8 +50,7 @@ export function CameraPage(props: CameraPageProps) {
       return { label: t('common:retry'), onPress: () => setHasCameraFailed(false) };
     }
     if (permission === 'blocked') {
-      const onPress = () => void urlOpener.openAppSettings().catch(reportError);
-      return { label: t('common:openSettings'), onPress };
+      return { label: t('common:openSettings'), onPress: openAppSettings };
     }
     return { label: t('camera.denied.action'), onPress: () => void permissions.requestCamera() };
   }
@@ -89,6 +89,8 @@ function Viewfinder({
   const isFocused = useIsFocused();
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  // The camera restarts when the screen returns, and takes no photo until it is ready again.
+  if (!isFocused && isReady) setIsReady(false);
 
   async function takePhoto() {
     haptics.play('selection');

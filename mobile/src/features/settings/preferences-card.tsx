@@ -15,22 +15,22 @@ import {
   summarizePermission,
   type PermissionSummary,
 } from './permission-summary.ts';
+import { usePermissionRemedies } from './use-permission-remedies.ts';
 
 /** The three permissions and the language. */
 export function PreferencesCard() {
   const { t } = useTranslation('settings');
-  const { appState, urlOpener, reportError } = useDevice();
+  const { appState } = useDevice();
+  const { openAppSettings, enableLocationService } = usePermissionRemedies();
   const { permissions } = useRuntime();
   const state = useStore(permissions.state);
   const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
   const closeDisclosure = () => setIsDisclosureOpen(false);
 
-  function openSettings() {
-    urlOpener.openAppSettings().catch(reportError);
-  }
-
   function getRowProps({ status, canPrompt }: PermissionSummary, showPrompt: () => unknown) {
-    return { status, onPress: canPrompt ? showPrompt : openSettings };
+    if (status === 'serviceOff' && enableLocationService)
+      return { status, onPress: enableLocationService };
+    return { status, onPress: canPrompt ? showPrompt : openAppSettings };
   }
 
   async function requestLocation() {

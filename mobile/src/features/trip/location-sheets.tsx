@@ -12,6 +12,7 @@ import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { useDevice } from '../runtime/runtime-context.tsx';
+import { usePermissionRemedies } from '../settings/use-permission-remedies.ts';
 
 interface LocationDisclosureSheetProps {
   onAccept: () => void;
@@ -54,7 +55,7 @@ function Fact({ icon, text }: { icon: IconComponent; text: string }) {
 
 export function WhileUsingSheet(props: { onStart: () => void; onClose: () => void }) {
   const { t } = useTranslation(['trip', 'common']);
-  const { urlOpener, reportError } = useDevice();
+  const { openAppSettings } = usePermissionRemedies();
   return (
     <Sheet
       icon={TriangleAlert}
@@ -65,11 +66,7 @@ export function WhileUsingSheet(props: { onStart: () => void; onClose: () => voi
     >
       <View style={styles.buttons}>
         <Button label={t('whileUsing.start')} onPress={props.onStart} />
-        <Button
-          label={t('common:openSettings')}
-          variant="plain"
-          onPress={() => void urlOpener.openAppSettings().catch(reportError)}
-        />
+        <Button label={t('common:openSettings')} variant="plain" onPress={openAppSettings} />
       </View>
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import type { Delivery } from '@yacht-delivery/contract';
+import { useIsFocused } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +36,7 @@ function OnlineMap({ MapView, ...props }: TripMapProps & { MapView: ComponentTyp
   const { scheme } = useTheme();
   const { clock } = useDevice();
   const mapRef = useRef<MapHandle>(null);
-  const position = usePosition(delivery.id);
+  const position = usePositionWhileFocused(delivery.id);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'timedOut'>('loading');
   const [isPanned, setIsPanned] = useState(false);
   const gatePoint = getGatePoint(delivery);
@@ -78,6 +79,15 @@ function OnlineMap({ MapView, ...props }: TripMapProps & { MapView: ComponentTyp
       )}
     </>
   );
+}
+
+/** The marker animates on the JavaScript thread, which a signature on the screen above needs. */
+function usePositionWhileFocused(deliveryId: string) {
+  const isFocused = useIsFocused();
+  const position = usePosition(deliveryId);
+  const [shownPosition, setShownPosition] = useState(position);
+  if (isFocused && shownPosition !== position) setShownPosition(position);
+  return shownPosition;
 }
 
 const styles = StyleSheet.create({

@@ -7,9 +7,10 @@ import { TRIP_REMINDER_DELAY_MS } from '../../sync/account/local-notifications.t
 import { Banner } from '../../ui/banner.tsx';
 import { useFormatter } from '../../ui/formatter-context.tsx';
 import { DeliveryChangesBanner } from '../deliveries/delivery-changes-banner.tsx';
-import { useDevice, useRuntime } from '../runtime/runtime-context.tsx';
+import { useRuntime } from '../runtime/runtime-context.tsx';
 import { useCurrentTimeMs } from '../runtime/use-current-time.ts';
 import { useStoreSelector } from '../runtime/use-store.ts';
+import { usePermissionRemedies } from '../settings/use-permission-remedies.ts';
 import { useSharingStatus } from './use-sharing-status.ts';
 
 interface TripNoticesProps {
@@ -35,7 +36,7 @@ export function TripNotices({ delivery, onResume }: TripNoticesProps) {
 function SharingNotice({ delivery, onResume }: TripNoticesProps) {
   const { t } = useTranslation(['trip', 'common']);
   const { permissions } = useRuntime();
-  const { urlOpener, reportError } = useDevice();
+  const { openAppSettings, enableLocationService } = usePermissionRemedies();
   const { state, icon } = useSharingStatus(delivery.id);
   const permission = useStoreSelector(permissions.state, (value) => value.location);
 
@@ -45,8 +46,10 @@ function SharingNotice({ delivery, onResume }: TripNoticesProps) {
       const onPress = () => void permissions.requestForegroundLocation();
       return { label: t('notices.denied.action'), onPress };
     }
-    const onPress = () => void urlOpener.openAppSettings().catch(reportError);
-    return { label: t('common:openSettings'), onPress };
+    if (state === 'services_disabled' && enableLocationService) {
+      return { label: t('notices.services_disabled.action'), onPress: enableLocationService };
+    }
+    return { label: t('common:openSettings'), onPress: openAppSettings };
   }
 
   switch (state) {

@@ -21,6 +21,7 @@ export const trip = {
     services_disabled: {
       title: 'Location is switched off',
       message: 'Switch it on so the crew can see you coming.',
+      action: 'Switch location on',
     },
     approximate: {
       title: 'The crew can’t see you coming',

@@ -25,7 +25,7 @@ export const handover = {
     denied: {
       title: 'Permite la cámara',
       message:
-        'La foto de la mercancía forma parte de tu prueba de entrega. La app no usa la cámara para nada más.',
+        'La foto de la mercancía forma parte de tu comprobante de entrega. La app no usa la cámara para nada más.',
       action: 'Permitir cámara',
     },
     failed: {
@@ -95,7 +95,7 @@ export const handover = {
     },
   },
   saveFailed: {
-    title: 'La prueba no se ha guardado',
+    title: 'El comprobante no se ha guardado',
     message:
       'La foto y la firma siguen aquí. Libera espacio en este teléfono y vuelve a intentarlo.',
   },
@@ -104,13 +104,13 @@ export const handover = {
     message: 'Aún no se ha enviado nada. Guarda lo registrado para terminar luego, o descártalo.',
     keep: 'Guardar para luego',
     discard: 'Descartar',
-    failed: 'Este teléfono no ha podido borrar el borrador. Vuelve a intentarlo.',
+    failed: 'Este teléfono no ha podido eliminar el borrador. Vuelve a intentarlo.',
   },
   cancelled: {
     title: '¿Ya has entregado la mercancía?',
     message:
-      '{{storeName}} ha cancelado esta entrega y tu ubicación ya no se comparte. Si la tripulación tiene la mercancía, tu prueba sigue valiendo.',
-    keep: 'Sí, terminar la prueba',
-    discard: 'No, descartarla',
+      '{{storeName}} ha cancelado esta entrega y tu ubicación ya no se comparte. Si la tripulación tiene la mercancía, tu comprobante sigue valiendo.',
+    keep: 'Sí, terminar el comprobante',
+    discard: 'No, descartarlo',
   },
 };

@@ -21,6 +21,7 @@ export const trip = {
     services_disabled: {
       title: 'La ubicación está desactivada',
       message: 'Actívala para que la tripulación te vea llegar.',
+      action: 'Activar ubicación',
     },
     approximate: {
       title: 'La tripulación no te ve llegar',
@@ -31,13 +32,14 @@ export const trip = {
       message: 'Mantén la app abierta mientras conduces.',
     },
     untracked: {
-      title: 'Este teléfono no comparte el viaje',
+      title: 'Este teléfono no comparte el trayecto',
       message: 'Empezó en otro teléfono o antes de iniciar sesión.',
       action: 'Reanudar en este teléfono',
     },
     longTrip: {
       title: '¿Sigues en camino?',
-      message: 'Inicio del viaje: {{time}}. Si ya terminó, entrega el pedido o pausa el viaje.',
+      message:
+        'Inicio del trayecto: {{time}}. Si ya terminó, entrega el pedido o pausa el trayecto.',
     },
     tender: {
       title: 'Espera a la auxiliar en el embarcadero',
@@ -70,7 +72,7 @@ export const trip = {
   },
   panel: {
     collapse: 'Ver más mapa',
-    expand: 'Ver acciones del viaje',
+    expand: 'Ver acciones del trayecto',
     dueBy: 'Límite: {{time}}',
     wasDue: 'Vencía: {{time}}',
     arrived: 'Llegada {{time}}',
@@ -85,7 +87,7 @@ export const trip = {
     eta: 'Hacia {{time}}',
     call: 'Llamar',
     handOver: 'Entregar',
-    pause: 'Pausar viaje',
+    pause: 'Pausar trayecto',
     reportFailure: 'No pude entregar',
   },
   cancelled: {
@@ -106,7 +108,7 @@ export const trip = {
   disclosure: {
     title: 'Deja que la tripulación te vea llegar',
     message:
-      'Esta app recoge tu ubicación para mostrar tu avance durante un viaje, incluso cerrada o sin usar.',
+      'Esta app recoge tu ubicación para mostrar tu avance durante un trayecto, incluso cerrada o sin usar.',
     audience: 'Solo la ven la tripulación y el vendedor de esta entrega.',
     duration: 'Se detiene al entregar o pausar.',
     instruction: {
@@ -119,18 +121,18 @@ export const trip = {
     title: 'La tripulación verá cortes',
     message:
       'La ubicación solo se permite mientras usas la app, así que puede dejar de actualizarse si bloqueas el teléfono o abres una app de mapas.',
-    start: 'Empezar viaje',
+    start: 'Empezar trayecto',
   },
   secondTrip: {
-    title: 'Ya tienes un viaje en curso',
+    title: 'Ya tienes un trayecto en curso',
     message:
       'Termínalo o ponlo en pausa antes de ir a {{next}}. Al pausarlo dejas de compartir tu ubicación con {{current}}.',
     since: 'En camino desde {{time}}',
-    finish: 'Terminar el viaje actual',
+    finish: 'Terminar el trayecto actual',
     pause: 'Pausarlo y empezar este',
   },
   pause: {
-    title: '¿Pausar este viaje?',
+    title: '¿Pausar este trayecto?',
     message:
       'Dejarás de compartir tu ubicación con {{yachtName}}. Puedes volver a empezar cuando quieras.',
     cancel: 'Seguir',
@@ -156,7 +158,7 @@ export const trip = {
     },
     note: 'Nota',
     optionalNote: 'Nota (opcional)',
-    submit: 'Terminar viaje',
+    submit: 'Terminar trayecto',
     errors: {
       reasonMissing: 'Elige un motivo.',
       empty: 'Cuenta en pocas palabras qué ha pasado.',
@@ -165,8 +167,8 @@ export const trip = {
     },
   },
   saveFailed: {
-    start: 'El viaje no ha empezado',
-    pause: 'El viaje sigue en curso',
+    start: 'El trayecto no ha empezado',
+    pause: 'El trayecto sigue en curso',
     eta: 'No se ha enviado tu hora de llegada',
     message: 'Este teléfono no ha podido guardar el cambio. Libera espacio y vuelve a intentarlo.',
     dismiss: 'Aceptar',

@@ -21,6 +21,7 @@ export const trip = {
     services_disabled: {
       title: 'La localisation est désactivée',
       message: 'Activez-la pour que l’équipage vous voie arriver.',
+      action: 'Activer la localisation',
     },
     approximate: {
       title: 'L’équipage ne vous voit pas arriver',

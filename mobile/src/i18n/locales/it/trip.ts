@@ -21,6 +21,7 @@ export const trip = {
     services_disabled: {
       title: 'La localizzazione è disattivata',
       message: 'Attivala perché l’equipaggio ti veda arrivare.',
+      action: 'Attiva la localizzazione',
     },
     approximate: {
       title: 'L’equipaggio non ti vede arrivare',
