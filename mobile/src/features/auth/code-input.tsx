@@ -69,6 +69,11 @@ const useStyles = createStyles((colors) => ({
   },
   current: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: 'transparent', outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    // iOS sends no touches to a view whose opacity is 0.01 or less.
+    opacity: 0.02,
+    color: 'transparent',
+    // At a normal size, a tap on the first box would put the hidden caret between two digits.
+    fontSize: 1,
+  },
 }));

@@ -17,6 +17,7 @@ import { useCodeForm } from './use-code-form.ts';
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
   const { t } = useTranslation('auth');
   const form = useCodeForm(email);
+  const isCodeUnusable = form.error?.isCodeUnusable ?? false;
   useAndroidBack(true, onBack);
   useAnnouncement(t('codeTitle'));
 
@@ -30,9 +31,9 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       footerVariant="plain"
       footer={
         <Button
-          label={t('signIn')}
-          isBusy={form.isSigningIn}
-          onPress={form.submitCode}
+          label={t(isCodeUnusable ? 'resend' : 'signIn')}
+          isBusy={isCodeUnusable ? form.isResending : form.isSigningIn}
+          onPress={isCodeUnusable ? form.resendCode : form.submitCode}
           style={styles.inset}
         />
       }
@@ -63,12 +64,13 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
           </Text>
         )}
         {form.sendFailure && <SendFailureBanner failure={form.sendFailure} />}
-        <ResendButton
-          key={form.resendCount}
-          isCodeUnusable={form.error?.isCodeUnusable ?? false}
-          isBusy={form.isResending}
-          onPress={form.resendCode}
-        />
+        {!isCodeUnusable && (
+          <ResendButton
+            key={form.resendCount}
+            isBusy={form.isResending}
+            onPress={form.resendCode}
+          />
+        )}
       </Animated.View>
     </Screen>
   );

@@ -6,23 +6,21 @@ import { useCurrentTimeMs } from '../runtime/use-current-time.ts';
 const RESEND_DELAY_SECONDS = 30;
 
 interface ResendButtonProps {
-  /** Skips the countdown, when the current code can no longer succeed. */
-  isCodeUnusable: boolean;
   isBusy: boolean;
   onPress: () => void;
 }
 
 /** Counts down from its mount, so a new `key` restarts it. */
-export function ResendButton({ isCodeUnusable, isBusy, onPress }: ResendButtonProps) {
+export function ResendButton({ isBusy, onPress }: ResendButtonProps) {
   const { t } = useTranslation('auth');
   const nowMs = useCurrentTimeMs(1000);
   const [startMs] = useState(nowMs);
   const seconds = RESEND_DELAY_SECONDS - Math.round(Math.abs(nowMs - startMs) / 1000);
-  const isWaiting = seconds > 0 && !isCodeUnusable;
+  const isWaiting = seconds > 0;
   return (
     <Button
       label={isWaiting ? t('resendIn', { seconds }) : t('resend')}
-      variant={isCodeUnusable ? 'secondary' : 'plain'}
+      variant="plain"
       size="compact"
       isDisabled={isWaiting}
       isBusy={isBusy}
