@@ -26,7 +26,8 @@ function parseApiUrl(value = '', isRelease: boolean): string {
 function listPlugins(androidGoogleMapsApiKey: string | undefined): ExpoConfig['plugins'] {
   const purposes = englishStrings.ios;
   return [
-    ['expo-router', { root: './src/routes' }],
+    // By default a release build also opens the router's debug screen at /_sitemap.
+    ['expo-router', { root: './src/routes', sitemap: false }],
     [
       'expo-location',
       {

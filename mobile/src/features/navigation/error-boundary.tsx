@@ -8,6 +8,7 @@ import { ErrorScreen } from './error-screen.tsx';
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   const { reportError } = useDevice();
   useEffect(() => reportError(error), [error, reportError]);
+  // This replaces RootLayout, and with it that layout's SafeAreaProvider.
   return (
     <SafeAreaProvider>
       <ErrorScreen cause="crash" onRetry={retry} />

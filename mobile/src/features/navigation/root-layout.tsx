@@ -20,6 +20,7 @@ export function RootLayout() {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <StatusBar style="auto" />
+      {/* The router's provider measures insets on phones only. This one starts from its values. */}
       <SafeAreaProvider>
         {isStorageUnavailable ? (
           <ErrorScreen cause="storageUnavailable" onRetry={runtime.start} />

@@ -16,10 +16,10 @@ export function SignedInLayout() {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="profile" />
         <Stack.Screen name="deliveries/[id]/index" />
-        <Stack.Screen name="deliveries/[id]/trip" />
         <Stack.Screen name="deliveries/[id]/chat" />
         <Stack.Screen name="deliveries/[id]/gate-card" />
-        {/* The iOS back swipe starts anywhere on the screen, so it would take signature strokes. */}
+        {/* From iOS 26 the back swipe starts anywhere, and competes with a pan or a signature. */}
+        <Stack.Screen name="deliveries/[id]/trip" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="deliveries/[id]/handover" options={{ gestureEnabled: false }} />
       </Stack>
     </SheetHost>

@@ -1,6 +1,7 @@
 import { useRouter, usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { ApiFailure } from '../../sync/api/api-result.ts';
 import { announce } from '../../ui/use-announcement.ts';
 import { usePendingAction } from '../../ui/use-pending-action.ts';
@@ -41,6 +42,8 @@ export function useProfileForm() {
     if (!parsed.profile) return;
     const result = await account.updateProfile(parsed.profile);
     if (result.outcome !== 'accepted') {
+      // The banner is above the first field, which the open keyboard can scroll out of view.
+      Keyboard.dismiss();
       setFailure(result);
       return;
     }
