@@ -2,7 +2,6 @@ import { findOpenTrip, isFinalState } from '@yacht-delivery/contract';
 import sharp from 'sharp';
 import { isFailedItem } from '../../../mobile/src/sync/outbox/outbox-summary.ts';
 import { requestLoginCode } from '../../../server/test/factories.ts';
-import { drive } from './environment-actions.ts';
 import { ignoreRefusal, runCommand, selectByIndex } from './model.ts';
 
 const isEnRoute = (view) => view.state === 'en_route';
@@ -136,10 +135,6 @@ function defineAction(weight, perform) {
 
 export const DRIVER_ACTIONS = {
   startTrip: defineAction(5, startTrip),
-  startTripAndDrive: defineAction(9, async (run, step) => {
-    await startTrip(run, step);
-    await drive(run, step);
-  }),
   pauseTrip: defineAction(3, (run) => endTrip(run, 'trips paused', run.phone.account.pauseTrip)),
   reportFailedAttempt: defineAction(3, (run) =>
     endTrip(run, 'failed attempts', (id) =>
@@ -148,10 +143,6 @@ export const DRIVER_ACTIONS = {
   ),
   fillDraft: defineAction(2, fillDraft),
   confirmDraft: defineAction(2, confirmDraft),
-  handOver: defineAction(6, async (run, step) => {
-    await fillDraft(run, step);
-    if (run.phone.account) await confirmDraft(run, step);
-  }),
   sendMessage: defineAction(9, sendMessage),
   resolveFailedItem: defineAction(2, resolveFailedItem),
   acknowledgeChanges: defineAction(3, acknowledgeChanges),

@@ -9,7 +9,7 @@ import { checkStep } from './step-checks.ts';
 const LATITUDE_STEP = 0.001;
 
 /** Events arrive even when updates are stopped, as late ones do on a phone. */
-export async function drive(run, { index }) {
+async function drive(run, { index }) {
   const { world, phone, model } = run;
   for (let fixIndex = 0; fixIndex <= index % 3; fixIndex++) {
     await world.advanceClocks(2000);

@@ -3,12 +3,10 @@ import { flushPromises } from '../support/transport.ts';
 import { createWorld } from '../support/world.ts';
 import { checkFinalState } from './final-checks.ts';
 import { createModel } from './model.ts';
-import { assignDelivery, REMOTE_ACTIONS } from './remote-actions.ts';
+import { assignDelivery } from './remote-actions.ts';
 import { ACTIONS } from './schedule.ts';
 import { checkCrewPosition, checkStep, checkStoredTrips } from './step-checks.ts';
 
-/** With the remote actions, these change the server without a request from the phone. */
-const SERVER_ACTION_NAMES = ['restoreLink', 'expireTrips', 'restartServer'];
 const INITIAL_DELIVERY_COUNT = 3;
 /** A half-open socket takes up to 30 s to detect and 15 s to replace. */
 const MIN_RECOVERY_MS = 45_000;
@@ -21,9 +19,7 @@ async function runStep(run, step) {
   await ACTIONS[step.action].perform(run, step);
   await flushPromises();
   checkStep(run);
-  if (step.action in REMOTE_ACTIONS || SERVER_ACTION_NAMES.includes(step.action)) {
-    await transport.collectFrames();
-  }
+  await transport.collectFrames();
   for (const taskIndex of step.taskIndexes ?? []) {
     await transport.runTask(taskIndex);
     checkStep(run);
@@ -32,7 +28,7 @@ async function runStep(run, step) {
   const hasNewWrites = transport.exchanges
     .slice(exchangeCount)
     .some(({ method }) => method !== 'GET');
-  if (!hasNewWrites && step.action !== 'cancelDelivery') return;
+  if (!hasNewWrites && !step.action.startsWith('cancel')) return;
   const { pings } = await checkStoredTrips(run);
   const latestPing = pings.at(-1);
   const delivery = run.deliveries.find(({ id }) => id === latestPing?.deliveryId);

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { HOUR_MS } from '../../../server/src/time.ts';
-import { DRIVER_ACTIONS } from './driver-actions.ts';
-import { ENVIRONMENT_ACTIONS } from './environment-actions.ts';
-import { REMOTE_ACTIONS } from './remote-actions.ts';
+import { BASIC_ACTIONS, COMBINED_ACTIONS } from './combined-actions.ts';
 
-export const ACTIONS = { ...DRIVER_ACTIONS, ...REMOTE_ACTIONS, ...ENVIRONMENT_ACTIONS };
+export const ACTIONS = { ...BASIC_ACTIONS, ...COMBINED_ACTIONS };
+/** The actions after which pings may be lost. */
+const LOSSY_ACTION_NAMES = ['jumpClock', 'failWrites', 'failDuringConfirm', 'failDuringSend'];
 
 const stepArbitrary = fc.record({
   action: fc.constantFrom(
@@ -27,8 +27,8 @@ function createStepsArbitrary(excludedActions) {
 export const scheduleArbitrary = fc.record({
   platform: fc.constantFrom('ios', 'android'),
   clockOffsetMs: fc.constantFrom(0, 0, -14 * HOUR_MS, 3 * HOUR_MS),
-  // Only a schedule without the faults that may cost pings can show that none is lost.
-  steps: fc.oneof(createStepsArbitrary([]), createStepsArbitrary(['jumpClock', 'failWrites'])),
+  // Only a schedule without lossy actions can show that none is lost.
+  steps: fc.oneof(createStepsArbitrary([]), createStepsArbitrary(LOSSY_ACTION_NAMES)),
 });
 
 export function formatSchedule({ steps, ...phoneOptions }) {
