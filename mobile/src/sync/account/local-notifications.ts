@@ -15,8 +15,6 @@ interface LocalNotificationDependencies {
   reportError: (error: unknown) => void;
 }
 
-export type LocalNotifications = ReturnType<typeof createLocalNotifications>;
-
 export function createLocalNotifications(dependencies: LocalNotificationDependencies) {
   const { notifications, i18n, getTimeMs, reportError } = dependencies;
   /** The trip or item that each reminder is scheduled for. Absent until the first update. */

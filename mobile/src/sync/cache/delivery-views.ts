@@ -11,7 +11,7 @@ import type { MessageCache } from './message-cache.ts';
 import type { SnapshotCache } from './snapshot-cache.ts';
 
 /** `sentWithoutPhoto`: the server has the signature, and this phone has no photo to send. */
-export type ProofStatus = 'pending' | 'sent' | 'sentWithoutPhoto' | 'failed';
+type ProofStatus = 'pending' | 'sent' | 'sentWithoutPhoto' | 'failed';
 
 export interface ItemFailure {
   itemId: string;

@@ -31,8 +31,6 @@ export function createReceipt({ payload, createdAt }: ItemOfKind<'proof'>): Proo
   return { signedName, signature, lines, photoPath: payload.photoPath, savedAt: createdAt };
 }
 
-export type ProofReceipts = ReturnType<typeof createProofReceipts>;
-
 /** Local copies of the latest sent proofs, by delivery id. Older ones download on demand. */
 export function createProofReceipts(dependencies: ProofReceiptDependencies) {
   const { sendRequest, photoFiles, reportError } = dependencies;
