@@ -1,5 +1,5 @@
 import { CountBadge } from './count-badge.tsx';
-import { Icon, type IconComponent } from './icon.tsx';
+import { InlineIcon, type IconComponent } from './icon.tsx';
 import { Pressable } from './pressable.tsx';
 import { Text } from './text.tsx';
 import { createStyles } from './theme.ts';
@@ -24,7 +24,7 @@ export function ActionTile({
   const styles = useStyles();
   return (
     <Pressable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.tile}>
-      <Icon icon={icon} />
+      <InlineIcon icon={icon} />
       <Text variant="caption" align="center">
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconComponent } from './icon.tsx';
+import { InlineIcon, type IconComponent } from './icon.tsx';
 import { Pressable } from './pressable.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.ts';
@@ -22,7 +22,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps) {
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <View accessible role="alert" style={styles.summary}>
-        <Icon icon={icon} color={foreground} />
+        <InlineIcon icon={icon} color={foreground} />
         <View style={styles.texts}>
           <Text variant="secondary" weight="semibold" color={foreground}>
             {title}

@@ -7,13 +7,19 @@ interface BerthLayout {
   text: string;
 }
 
+/** `text` on one or two lines of at most `maxLength` characters, or null when it does not fit. */
+function wrapText(text: string, maxLength: number): string | null {
+  if (text.length <= maxLength) return text;
+  const breakIndex = text.lastIndexOf(' ', maxLength);
+  const secondLine = text.slice(breakIndex + 1);
+  return secondLine.length > maxLength ? null : `${text.slice(0, breakIndex)}\n${secondLine}`;
+}
+
 /** How `berth` fits a tile on at most two lines, or null when it must go beside the yacht name. */
 export function getBerthLayout(berth: string): BerthLayout | null {
   if (berth.length <= MAX_SHORT_LENGTH) return { lengthClass: 'short', text: berth };
-  if (berth.length <= MAX_MEDIUM_LENGTH) return { lengthClass: 'medium', text: berth };
-  if (berth.length <= MAX_LINE_LENGTH) return { lengthClass: 'long', text: berth };
-  const breakIndex = berth.lastIndexOf(' ', MAX_LINE_LENGTH);
-  const secondLine = berth.slice(breakIndex + 1);
-  if (secondLine.length > MAX_LINE_LENGTH) return null;
-  return { lengthClass: 'long', text: `${berth.slice(0, breakIndex)}\n${secondLine}` };
+  const mediumText = wrapText(berth, MAX_MEDIUM_LENGTH);
+  if (mediumText !== null) return { lengthClass: 'medium', text: mediumText };
+  const longText = wrapText(berth, MAX_LINE_LENGTH);
+  return longText === null ? null : { lengthClass: 'long', text: longText };
 }

@@ -14,7 +14,7 @@ const SIZES = {
 } as const;
 
 /** The name is already the largest text, so it grows less than the rest. */
-const MAX_TILE_FONT_SCALE = 1.4;
+const MAX_TILE_FONT_SCALE = 1.3;
 
 export interface BerthTileProps {
   berth: string;
@@ -38,9 +38,9 @@ export function BerthTile({
   const fontSize = fontSizes[layout?.lengthClass ?? 'short'];
   const color = isHighlighted ? 'onAccent' : 'text';
   const backgroundColor = isHighlighted ? colors.accent : colors.surfaceMuted;
+  // Not `accessible`: TalkBack omits a focusable child from the label of its pressable row.
   return (
     <View
-      accessible
       style={[
         styles.tile,
         { minWidth: edge, minHeight: edge, borderRadius: radius, backgroundColor },
@@ -62,7 +62,7 @@ export function BerthTile({
           maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
           style={{
             fontSize,
-            lineHeight: Math.round(fontSize * 1.2),
+            lineHeight: Math.round(fontSize * 1.15),
             letterSpacing: -fontSize / 40,
           }}
         >

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, type IconComponent } from './icon.tsx';
+import { InlineIcon, type IconComponent } from './icon.tsx';
 import { Pressable } from './pressable.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.ts';
@@ -60,7 +60,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && <Icon icon={icon} color={color} size={iconSize} />}
+      {icon && !isBusy && <InlineIcon icon={icon} color={color} size={iconSize} />}
       <Text
         variant={size === 'large' ? 'headline' : 'secondary'}
         weight="semibold"
@@ -69,7 +69,7 @@ export function Button({
       >
         {label}
       </Text>
-      {trailingIcon && <Icon icon={trailingIcon} color={color} size={iconSize} />}
+      {trailingIcon && <InlineIcon icon={trailingIcon} color={color} size={iconSize} />}
     </Pressable>
   );
 }

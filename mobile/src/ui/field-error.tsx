@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon } from './icon.tsx';
+import { InlineIcon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { useAnnouncement } from './use-announcement.ts';
 
@@ -10,7 +10,7 @@ export function FieldError({ message, style }: { message: string; style?: StyleP
   return (
     <View accessible role="alert" style={[styles.error, style]}>
       <View style={styles.icon}>
-        <Icon icon={CircleAlert} color="danger" size={16} />
+        <InlineIcon icon={CircleAlert} color="danger" size={16} />
       </View>
       <Text variant="secondary" color="danger">
         {message}

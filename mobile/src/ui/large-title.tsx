@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text.tsx';
-import { SPACING } from './tokens.ts';
+import { SIZE, SPACING } from './tokens.ts';
 
 interface LargeTitleProps {
   title: string;
@@ -31,7 +31,7 @@ export function LargeTitle({ title, subtitle, trailing }: LargeTitleProps) {
 const styles = StyleSheet.create({
   container: { paddingTop: SPACING.xs, paddingLeft: SPACING.xs },
   titleRow: {
-    minHeight: 44,
+    minHeight: SIZE.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

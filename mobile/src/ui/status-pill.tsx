@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconComponent } from './icon.tsx';
+import { InlineIcon, type IconComponent } from './icon.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.ts';
 import { RADIUS, SPACING, TONES, type Tone } from './tokens.ts';
@@ -15,7 +15,7 @@ export function StatusPill({ tone, icon, label }: StatusPillProps) {
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.pill, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon} color={foreground} size={14} strokeWidth={2.5} />
+      <InlineIcon icon={icon} color={foreground} size={14} strokeWidth={2.5} />
       <Text variant="caption" color={foreground}>
         {label}
       </Text>

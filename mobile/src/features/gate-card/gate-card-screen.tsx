@@ -26,7 +26,7 @@ export function GateCardScreen() {
       <Button
         label={t('gateCard.editProfile')}
         icon={UserRoundPen}
-        onPress={() => router.push('/profile')}
+        onPress={() => router.navigate('/profile')}
       />
     </>
   );

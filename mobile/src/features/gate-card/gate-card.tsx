@@ -2,12 +2,9 @@ import type { Delivery, DriverProfile } from '@yacht-delivery/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { getBerthLayout } from '../../ui/berth-layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING, type ColorName } from '../../ui/tokens.ts';
-
-const BERTH_FONT_SIZES = { short: 96, medium: 68, long: 44, unbounded: 32 };
 
 const MAX_LARGE_PLATE_LENGTH = 10;
 const NOTCH_RADIUS = 12;
@@ -17,6 +14,12 @@ const FULL_SIZE_WINDOW_HEIGHT = 844;
 
 /** The card already reads at arm's length, and more would push fields off the screen. */
 const MAX_CARD_FONT_SCALE = 1.25;
+
+function getBerthFontSize({ length }: string): number {
+  if (length <= 3) return 96;
+  if (length <= 6) return 68;
+  return length <= 16 ? 44 : 32;
+}
 
 /** For a guard to read through a van's window. */
 export function GateCard({
@@ -29,7 +32,7 @@ export function GateCard({
   const { t } = useTranslation(['deliveries', 'common']);
   const styles = useStyles();
   const { berth, handoverType, yachtName, marina, seller, orderRef } = delivery;
-  const berthFontSize = BERTH_FONT_SIZES[getBerthLayout(berth)?.lengthClass ?? 'unbounded'];
+  const berthFontSize = getBerthFontSize(berth);
   const berthLabel = t(handoverType === 'tender' ? 'gateCard.landingPoint' : 'common:berth');
   const missingValue = <Value text={t('gateCard.notSet')} fontSize={24} color="textMuted" />;
 
