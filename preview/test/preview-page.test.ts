@@ -5,6 +5,7 @@ import { openPreview, type Preview } from './support/open-preview.ts';
 // Loading the page is the slowest step, so these tests share one.
 test.describe.configure({ mode: 'serial' });
 
+const driverEmail = `driver.${Date.now()}@example.com`;
 let page: Page;
 let preview: Preview;
 
@@ -12,7 +13,6 @@ test.beforeAll(async ({ browser }) => {
   page = await browser.newPage();
   preview = await openPreview(page, GRANTED_PERMISSIONS);
   const { app, seller, signIn } = preview;
-  const driverEmail = `driver.${Date.now()}@example.com`;
   await signIn(driverEmail);
   await seller.inviteDriver(driverEmail);
   await app.tap('Accept Riviera Provisions');
@@ -47,6 +47,13 @@ test('opens the chat when the push for a crew message is tapped', async () => {
   await expect(app.getText('Please use the port side.')).toBeVisible();
 });
 
+test("shows the seller's message in the open chat", async () => {
+  const { app, seller } = preview;
+  await seller.sendMessage('Keep the cool box.');
+
+  await expect(app.getText('Keep the cool box.')).toBeVisible();
+});
+
 test('shows an invalid value beside its field and keeps the typed text', async () => {
   const { seller } = preview;
 
@@ -64,4 +71,32 @@ test('keeps the session and the deliveries across an offline reload', async () =
 
   await expect(app.getText('Mistral')).toBeVisible();
   await expect(app.getText('No signal')).toBeVisible();
+});
+
+test("shows the position's age to seller and crew", async () => {
+  const { app, device, seller, crew } = preview;
+  await device.setAirplaneMode(false);
+  await app.openDelivery('Mistral');
+  await app.startTrip();
+
+  await expect(seller.getFact('Position')).toContainText(/Updated \d+ s ago/);
+  await expect(crew.getFact('Position')).toContainText(/Updated \d+ s ago/);
+});
+
+test('tells seller and crew why the position stopped', async () => {
+  const { device, seller, crew } = preview;
+  await device.controls.getByLabel('Location services').uncheck();
+
+  await expect(seller.getFact('Position')).toContainText('Location is switched off');
+  await expect(crew.getFact('Position')).toContainText('Location is switched off');
+});
+
+test('takes the delivery off the phone of a driver whom the seller removes', async () => {
+  const { app, seller } = preview;
+  await seller.getDriverRow(driverEmail).getByRole('button', { name: 'Remove' }).click();
+  await app.tap('Pause trip');
+  await app.getText('Pause this trip?').waitFor();
+  await app.tap('Pause trip');
+
+  await expect(app.getText('This delivery is no longer available')).toBeVisible();
 });

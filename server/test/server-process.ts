@@ -42,16 +42,18 @@ async function spawnServer(variables: Record<string, string>, deferCleanup: Defe
   };
   deferCleanup(async () => void (await stop('SIGKILL')));
 
+  const logLines: string[] = [];
   let errorOutput = '';
   child.stderr.on('data', (chunk) => (errorOutput += chunk));
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
+      logLines.push(line);
       const address = /listening at (http:[^"]+)/.exec(line)?.[1];
       if (address) resolve(address);
     });
     exitCode.then((code) => reject(new Error(`The server exited with ${code}: ${errorOutput}`)));
   });
-  return { url, stop };
+  return { url, stop, logLines };
 }
 
 /** A database, a storage directory and SMTP for production processes. */

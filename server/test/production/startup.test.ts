@@ -24,6 +24,12 @@ describe('three simultaneous starts on an empty database', PROCESS_TEST_OPTIONS,
     await expect(servers[0].createClient()(route, {})).rejects.toMatchObject({ code: 'not_found' });
   });
 
+  test('each warn once about a missing PUSH_GATEWAY_URL', () => {
+    for (const { logLines } of servers) {
+      expect(logLines.filter((line) => line.includes('PUSH_GATEWAY_URL'))).toHaveLength(1);
+    }
+  });
+
   test('create no demo data', async () => {
     const statement = sql`select from drivers union all select from sellers`;
     expect((await statement.execute(deployment.database)).rows).toEqual([]);
