@@ -14,6 +14,7 @@ import {
   postMessage,
   queueProof,
   renderLoadedApp,
+  renderUnsharedTrip,
   submitProof,
 } from '../support/delivery-flows.ts';
 import { createAssignedDelivery, createDelivery } from '../support/factories.ts';
@@ -74,6 +75,24 @@ describe('rows', () => {
     expect(await within(await findRow('Aurora')).findByText('Moved')).toBeOnTheScreen();
   });
 
+  test('shows the most urgent flag instead of the assigned state', async () => {
+    const { driver } = await createAssignedDelivery(createWindow(-30 * HOUR_MS));
+    await renderApp({ driver });
+
+    expect(await findRow('Aurora')).not.toHaveTextContent(/Assigned/);
+  });
+
+  test('keeps the state beside the unsent badge', async () => {
+    const { driver, delivery } = await createAssignedDelivery();
+    const { device, account } = await renderLoadedApp(driver);
+    device.network.setAirplaneMode(true);
+
+    await account.sendMessage(delivery.id, 'At gate B');
+
+    await screen.findByText('Unsent');
+    expect(await findRow('Aurora')).toHaveTextContent(/Assigned/);
+  });
+
   test('counts unread messages', async () => {
     const { seller, driver, delivery } = await createAssignedDelivery();
     await renderLoadedApp(driver);
@@ -104,6 +123,12 @@ describe('rows', () => {
     await pressButton('Continue trip');
 
     expect(await screen.findByTestId('map-view')).toBeOnTheScreen();
+  });
+
+  test('says on the active trip card that the location is not shared', async () => {
+    await renderUnsharedTrip(() => '/');
+
+    expect(await screen.findByText('Location not shared')).toBeOnTheScreen();
   });
 
   test("says that the day is done after today's last handover", async () => {

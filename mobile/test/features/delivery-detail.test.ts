@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { routes } from '@yacht-delivery/contract';
 import { failRequests, pressButton, waitUntilTextIsAbsent } from '../support/account-flows.ts';
-import { HOUR_MS, renderDelivery, renderLoadedApp } from '../support/delivery-flows.ts';
+import {
+  HOUR_MS,
+  renderDelivery,
+  renderLoadedApp,
+  renderUnsharedTrip,
+} from '../support/delivery-flows.ts';
 import {
   createAssignedDelivery,
   createDelivery,
@@ -66,6 +71,14 @@ describe('notices', () => {
     await renderDelivery(await createAssignedDelivery({ handoverType: 'tender' }));
 
     expect(await screen.findByText(/Meet the crew at this landing point/)).toBeOnTheScreen();
+  });
+
+  test('says that the location is not shared when the permission is denied', async () => {
+    await renderUnsharedTrip((deliveryId) => `/deliveries/${deliveryId}`);
+
+    expect(
+      await screen.findByRole('button', { name: /^Location not shared.*Map$/ }),
+    ).toBeOnTheScreen();
   });
 
   test('lists a failed attempt with its reason and note', async () => {

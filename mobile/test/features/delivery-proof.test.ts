@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { createProofLine, routes } from '@yacht-delivery/contract';
 import { failRequests, pressButton } from '../support/account-flows.ts';
 import { createTestDevice } from '../support/create-test-device.tsx';
-import { findRow, queueProof, renderDelivery, submitProof } from '../support/delivery-flows.ts';
+import {
+  findRow,
+  queueProof,
+  renderDelivery,
+  submitProof,
+  submitProofWithoutPhoto,
+} from '../support/delivery-flows.ts';
 import { createAssignedDelivery, createDelivery } from '../support/factories.ts';
 import { renderApp } from '../support/render-app.tsx';
 import { renderAssignedDelivery } from '../support/trip-flows.ts';
@@ -103,6 +109,24 @@ test('downloads a proof that another phone recorded', async () => {
   await renderDelivery(fixture);
 
   expect(await screen.findByRole('button', { name: 'Handover photo' })).toBeOnTheScreen();
+});
+
+test('says when the server has a proof without its photo', async () => {
+  const fixture = await createAssignedDelivery();
+  await submitProofWithoutPhoto(fixture);
+
+  await renderDelivery(fixture);
+
+  expect(await screen.findByText('Proof sent without its photo')).toBeOnTheScreen();
+});
+
+test('enlarges the photo on a tap', async () => {
+  const { delivery, ...session } = await renderAssignedDelivery();
+  await queueProof(session, delivery);
+
+  await pressButton('Handover photo');
+
+  expect(await screen.findByRole('img', { name: 'Handover photo' })).toBeOnTheScreen();
 });
 
 test('downloads the proof on Retry after a failed download', async () => {

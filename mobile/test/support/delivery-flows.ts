@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createProofLine, routes } from '@yacht-delivery/contract';
 import { getLoadedAccount, pressButton, typeText } from './account-flows.ts';
+import { createTestDevice } from './create-test-device.tsx';
+import { createAssignedDelivery } from './factories.ts';
 import { createJpegBytes } from './jpeg.ts';
 import { renderApp } from './render-app.tsx';
 import { buildProofContent } from './sync-fixtures.ts';
@@ -20,6 +22,14 @@ export function createWindow(startOffsetMs: number) {
 export async function renderLoadedApp(driver, initialUrl = '/') {
   const app = await renderApp({ driver, initialUrl });
   return { app, device: app.device, account: await getLoadedAccount(app) };
+}
+
+/** Starts the trip of a new delivery on a phone that denies location. */
+export async function renderUnsharedTrip(getUrl: (deliveryId: string) => string) {
+  const { driver, delivery } = await createAssignedDelivery();
+  const device = createTestDevice({ permissionStatus: 'blocked' });
+  const app = await renderApp({ driver, device, initialUrl: getUrl(delivery.id) });
+  await (await getLoadedAccount(app)).startTrip(delivery.id);
 }
 
 export function renderDelivery({ driver, delivery }, subpath = '') {
@@ -54,15 +64,20 @@ export async function queueProof(
   await account.confirmHandover(delivery.id);
 }
 
-/** Submits a proof as another phone would. `driver.api` works only until the app signs in. */
-export async function submitProof({ driver, delivery }) {
-  const params = { id: delivery.id };
+/** Resolves to the proof's id. `driver.api` works only until the app signs in. */
+export async function submitProofWithoutPhoto({ driver, delivery }) {
   const body = {
     ...buildProofContent().payload.proof,
     signedName: 'A. Lindqvist',
     capturedAt: new Date().toISOString(),
   };
-  await driver.api(routes.submitProof, { params, body });
-  const query = { proofId: body.id };
+  await driver.api(routes.submitProof, { params: { id: delivery.id }, body });
+  return body.id;
+}
+
+/** Submits a proof and its photo as another phone would. */
+export async function submitProof({ driver, delivery }) {
+  const params = { id: delivery.id };
+  const query = { proofId: await submitProofWithoutPhoto({ driver, delivery }) };
   await driver.api(routes.uploadProofPhoto, { params, query, body: createJpegBytes() });
 }

@@ -5,7 +5,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FieldError } from '../../ui/field-error.tsx';
-import { Icon } from '../../ui/icon.tsx';
+import { InlineIcon } from '../../ui/icon.tsx';
 import { Pressable } from '../../ui/pressable.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
@@ -40,7 +40,7 @@ function ChangesBanner({ delivery, summary }: ChangesProps) {
     <View style={styles.banner}>
       <View style={styles.row}>
         <View accessible role="alert" style={styles.summary}>
-          <Icon icon={summary.hasMoved ? MapPin : PencilLine} color="warning" />
+          <InlineIcon icon={summary.hasMoved ? MapPin : PencilLine} color="warning" />
           <View style={styles.texts}>
             <Text variant="secondary" weight="semibold" color="warning">
               {title}
@@ -105,13 +105,18 @@ function ChangeList({ delivery, summary }: ChangesProps) {
 function ValueChange({ previous, current }: { previous: string; current: string }) {
   const { t } = useTranslation('deliveries');
   const styles = useStyles();
+  // A layout-only view is flattened on the phone, which would drop its label.
   return (
-    <View aria-label={t('changes.fromTo', { previous, current })} style={styles.change}>
+    <View
+      collapsable={false}
+      aria-label={t('changes.fromTo', { previous, current })}
+      style={styles.change}
+    >
       <Text variant="secondary" color="warning" style={styles.previous}>
         {previous}
       </Text>
       <View style={styles.current}>
-        <Icon icon={ArrowRight} color="warning" size={16} />
+        <InlineIcon icon={ArrowRight} color="warning" size={16} />
         <Text variant="headline" weight="bold">
           {current}
         </Text>

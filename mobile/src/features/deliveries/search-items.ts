@@ -1,4 +1,4 @@
-/** Letters that Unicode does not decompose into a base letter and an accent. */
+/** Letters that NFKD does not reduce to their base letter. */
 const BASE_LETTERS: Record<string, string> = {
   æ: 'ae',
   đ: 'd',
@@ -7,6 +7,7 @@ const BASE_LETTERS: Record<string, string> = {
   ø: 'o',
   œ: 'oe',
   ß: 'ss',
+  ς: 'σ',
 };
 
 /** Drops case, accents, spaces and punctuation, so that "rp2041" finds "RP-2041". */

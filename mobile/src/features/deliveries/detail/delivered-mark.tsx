@@ -5,7 +5,7 @@ import { Icon } from '../../../ui/icon.tsx';
 import { createStyles } from '../../../ui/theme.ts';
 import { DURATION_MS, RADIUS } from '../../../ui/tokens.ts';
 
-const MARK_SIZE = 72;
+export const MARK_SIZE = 72;
 
 // The delay lets the screen transition finish first.
 const TIMING = {

@@ -15,7 +15,7 @@ import { ActionTile } from '../../../ui/action-tile.tsx';
 import { Banner } from '../../../ui/banner.tsx';
 import { BerthHeading } from '../../../ui/berth-heading.tsx';
 import { Card } from '../../../ui/card.tsx';
-import { Icon } from '../../../ui/icon.tsx';
+import { InlineIcon } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { useCurrentTimeMs } from '../../runtime/use-current-time.ts';
@@ -62,7 +62,7 @@ function TimeWindowLine({ delivery }: { delivery: DeliveryView }) {
   return (
     <View style={styles.window}>
       <View style={styles.windowIcon}>
-        <Icon icon={isLate ? ClockAlert : Clock} color={color} size={16} />
+        <InlineIcon icon={isLate ? ClockAlert : Clock} color={color} size={16} />
       </View>
       <Text variant="secondary" weight="semibold" color={color} isTabular>
         {isLate ? `${window}\n${t('flags.overdue')}` : window}

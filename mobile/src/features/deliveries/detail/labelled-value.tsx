@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconComponent } from '../../../ui/icon.tsx';
+import { InlineIcon, type IconComponent } from '../../../ui/icon.tsx';
 import { Text } from '../../../ui/text.tsx';
 
 interface LabelledValueProps {
@@ -12,7 +12,7 @@ export function LabelledValue({ label, value, icon }: LabelledValueProps) {
   return (
     <View accessible style={styles.field}>
       <View style={styles.label}>
-        {icon && <Icon icon={icon} color="textMuted" size={16} />}
+        {icon && <InlineIcon icon={icon} color="textMuted" size={16} />}
         <Text variant="caption" color="textMuted">
           {label}
         </Text>

@@ -17,11 +17,10 @@ import { useCurrentTimeMs } from '../../runtime/use-current-time.ts';
 import { useStoreSelector } from '../../runtime/use-store.ts';
 import { getDeliveryPath } from '../get-delivery-path.ts';
 import { useDayTimeFormatter } from '../use-day-time-formatter.ts';
-import { DeliveredMark } from './delivered-mark.tsx';
+import { DeliveredMark, MARK_SIZE } from './delivered-mark.tsx';
 
 /** How long after a handover the card reads as its confirmation rather than as a record. */
 const CONFIRMATION_DURATION_MS = 120_000;
-const MARK_SIZE = 72;
 
 /** How a delivery ended. Null while it is open. */
 export function OutcomeCard({ delivery }: { delivery: DeliveryView }) {

@@ -3,7 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { Icon } from '../../../ui/icon.tsx';
@@ -18,6 +18,9 @@ import { useDevice } from '../../runtime/runtime-context.tsx';
 import { useIsOnline } from '../../runtime/use-is-online.ts';
 import { LabelledValue } from './labelled-value.tsx';
 import type { ReceiptState } from './use-proof-receipt.ts';
+
+/** Leaves room for the sheet's title and button on a 568 pt screen. */
+const MAX_PHOTO_HEIGHT_RATIO = 0.56;
 
 export function ProofCard({
   signedName,
@@ -76,6 +79,7 @@ function ProofPhoto({ path }: { path: string | null }) {
   const { t } = useTranslation(['deliveries', 'common']);
   const styles = useStyles();
   const { photoFiles } = useDevice();
+  const maxHeight = useWindowDimensions().height * MAX_PHOTO_HEIGHT_RATIO;
   const [isEnlarged, setIsEnlarged] = useState(false);
   const [isUnreadable, setIsUnreadable] = useState(false);
 
@@ -102,7 +106,14 @@ function ProofPhoto({ path }: { path: string | null }) {
         <Image source={source} onError={() => setIsUnreadable(true)} style={styles.thumbnail} />
       </Pressable>
       <Sheet isOpen={isEnlarged} title={t('proof.photo')} onClose={closeSheet}>
-        <Image source={source} resizeMode="contain" style={styles.enlargedPhoto} />
+        <Image
+          accessible
+          role="img"
+          aria-label={t('proof.photo')}
+          source={source}
+          resizeMode="contain"
+          style={[styles.enlargedPhoto, { maxHeight }]}
+        />
         <Button label={t('common:close')} variant="secondary" onPress={closeSheet} />
       </Sheet>
     </>

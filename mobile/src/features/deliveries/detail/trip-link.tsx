@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../../ui/formatter-context.tsx';
-import { Icon } from '../../../ui/icon.tsx';
+import { InlineIcon } from '../../../ui/icon.tsx';
 import { Pressable } from '../../../ui/pressable.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { createStyles } from '../../../ui/theme.ts';
@@ -26,7 +26,7 @@ export function TripLink({ deliveryId }: { deliveryId: string }) {
       onPress={() => router.navigate(getDeliveryPath(deliveryId, 'trip'))}
       style={[styles.link, isBlocked && styles.blocked]}
     >
-      <Icon icon={icon} color={statusColor} />
+      <InlineIcon icon={icon} color={statusColor} />
       <View style={styles.texts}>
         <Text variant="secondary" weight="semibold" color={statusColor} isTabular>
           {distanceM === null ? label : `${label} · ${formatDistance(distanceM)}`}
@@ -35,7 +35,7 @@ export function TripLink({ deliveryId }: { deliveryId: string }) {
           {t('detail.openMap')}
         </Text>
       </View>
-      <Icon icon={ChevronRight} color={actionColor} size={18} />
+      <InlineIcon icon={ChevronRight} color={actionColor} size={18} />
     </Pressable>
   );
 }

@@ -7,14 +7,15 @@ import { BerthHeading } from '../../../ui/berth-heading.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { useFormatter } from '../../../ui/formatter-context.tsx';
-import { Icon } from '../../../ui/icon.tsx';
+import { InlineIcon } from '../../../ui/icon.tsx';
 import { Pressable } from '../../../ui/pressable.tsx';
 import { StatusPill } from '../../../ui/status-pill.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { useSharingStatus } from '../../trip/use-sharing-status.ts';
 import { getDeliveryPath } from '../get-delivery-path.ts';
-import { DeliveryFlags } from './delivery-flags.tsx';
+import { FlagLine } from './flag-line.tsx';
+import { getActivityFlags, getProgressFlags } from './get-delivery-flags.ts';
 
 export function ActiveTripCard({ delivery, nowMs }: { delivery: DeliveryView; nowMs: number }) {
   const { t } = useTranslation('deliveries');
@@ -22,6 +23,7 @@ export function ActiveTripCard({ delivery, nowMs }: { delivery: DeliveryView; no
   const { formatDistance, formatTimeWindow } = useFormatter();
   const { id, berth, handoverType, yachtName, marina, seller } = delivery;
   const { tone, icon, label, distanceM } = useSharingStatus(id);
+  const flags = [...getProgressFlags(delivery, nowMs, t), ...getActivityFlags(delivery, t)];
 
   return (
     <Card color="brand" style={styles.card}>
@@ -31,7 +33,7 @@ export function ActiveTripCard({ delivery, nowMs }: { delivery: DeliveryView; no
             <StatusPill tone={tone} icon={icon} label={label} />
           ) : (
             <View style={styles.status}>
-              <Icon icon={icon} color="accent" size={16} />
+              <InlineIcon icon={icon} color="accent" size={16} />
               <Text variant="caption" color="accent">
                 {`${t('states.en_route')} · ${label}`}
               </Text>
@@ -54,7 +56,7 @@ export function ActiveTripCard({ delivery, nowMs }: { delivery: DeliveryView; no
           <Text variant="secondary" color="onBrandMuted" numberOfLines={2}>
             {seller.storeName}
           </Text>
-          <DeliveryFlags delivery={delivery} nowMs={nowMs} />
+          <FlagLine flags={flags} isOnBrand />
         </BerthHeading>
       </Pressable>
       <Button

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../../ui/screen.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
@@ -9,7 +10,7 @@ import { useCurrentTimeMs } from '../../runtime/use-current-time.ts';
 import { useIsOnline } from '../../runtime/use-is-online.ts';
 import { useStore } from '../../runtime/use-store.ts';
 import { groupDeliveries } from '../group-deliveries.ts';
-import { createDaySummaryItems, createListItems } from './create-list-items.ts';
+import { createDaySummaryItems, createListItems, type ListItem } from './create-list-items.ts';
 import { DeliveryListItem } from './delivery-list-item.tsx';
 import { ListHeader } from './list-header.tsx';
 import { ListPlaceholder } from './list-placeholder.tsx';
@@ -23,6 +24,8 @@ export function DeliveriesScreen() {
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  useScrollToTop(listRef);
 
   const { items, remainingCount } = useMemo(() => {
     const groups = groupDeliveries(searchDeliveries([...deliveries.values()], query ?? ''), nowMs);
@@ -48,6 +51,7 @@ export function DeliveriesScreen() {
   return (
     <Screen header={searchBar} isScrollable={false}>
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}

@@ -1,18 +1,21 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DeliveryView } from '../../../sync/cache/delivery-views.ts';
 import { getBerthLayout } from '../../../ui/berth-layout.ts';
 import { BerthTile } from '../../../ui/berth-tile.tsx';
 import { useFormatter } from '../../../ui/formatter-context.tsx';
 import { Pressable } from '../../../ui/pressable.tsx';
+import { StatusPill } from '../../../ui/status-pill.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { SPACING } from '../../../ui/tokens.ts';
 import { CardSegment, type SegmentPosition } from '../card-segment.tsx';
 import { DeliveryStatusPill } from '../delivery-status-pill.tsx';
 import { getDeliveryPath } from '../get-delivery-path.ts';
 import { isOverdue, isToday } from '../group-deliveries.ts';
-import { DeliveryFlags } from './delivery-flags.tsx';
+import { FlagLine } from './flag-line.tsx';
+import { getActivityFlags, getProgressFlags } from './get-delivery-flags.ts';
 
 interface DeliveryRowProps extends SegmentPosition {
   delivery: DeliveryView;
@@ -24,10 +27,13 @@ export const DeliveryRow = memo(function DeliveryRow({
   nowMs,
   ...position
 }: DeliveryRowProps) {
+  const { t } = useTranslation('deliveries');
   const router = useRouter();
   const { formatDay, formatTimeWindow } = useFormatter();
   const { id, berth, handoverType, yachtName, marina, seller, windowStart, timeZone } = delivery;
   const timeColor = isOverdue(delivery, nowMs) ? 'danger' : 'text';
+  // A progress flag implies the assigned state, so the first one replaces that pill.
+  const [mainFlag, ...otherFlags] = getProgressFlags(delivery, nowMs, t);
 
   return (
     <CardSegment {...position}>
@@ -58,14 +64,14 @@ export const DeliveryRow = memo(function DeliveryRow({
             </View>
             <View style={styles.status}>
               {!isToday(windowStart, nowMs, timeZone) && (
-                <Text variant="caption" color={timeColor}>
+                <Text variant="secondary" color={timeColor}>
                   {formatDay(windowStart, nowMs, timeZone)}
                 </Text>
               )}
-              <DeliveryStatusPill delivery={delivery} />
+              {mainFlag ? <StatusPill {...mainFlag} /> : <DeliveryStatusPill delivery={delivery} />}
             </View>
           </View>
-          <DeliveryFlags delivery={delivery} nowMs={nowMs} />
+          <FlagLine flags={[...otherFlags, ...getActivityFlags(delivery, t)]} />
         </View>
       </Pressable>
     </CardSegment>
@@ -86,5 +92,5 @@ const styles = StyleSheet.create({
   yachtName: { flexGrow: 1 },
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
   names: { flexGrow: 1, flexBasis: 112, minWidth: 0 },
-  status: { maxWidth: '100%', alignItems: 'flex-end', justifyContent: 'flex-end', gap: 3 },
+  status: { maxWidth: '100%', alignItems: 'flex-end', justifyContent: 'flex-end', gap: 2 },
 });

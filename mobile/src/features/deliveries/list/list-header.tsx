@@ -25,7 +25,8 @@ export function ListHeader({ nowMs, remainingCount, hasRefreshFailed, onSearch }
   const date = useFormatter().formatLongDate(nowMs);
   const isOnline = useIsOnline();
   const isLoaded = useStore(useAccount().loadStatus) === 'loaded';
-  const remaining = t('list.remaining', { count: remainingCount });
+  // No-break spaces move the count to the next line as a whole.
+  const remaining = t('list.remaining', { count: remainingCount }).replaceAll(' ', '\u00A0');
 
   return (
     <View style={styles.header}>

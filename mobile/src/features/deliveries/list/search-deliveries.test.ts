@@ -3,7 +3,7 @@ import { searchDeliveries } from './search-deliveries.ts';
 const DELIVERIES = [
   { yachtName: 'Étoile de Mer', berth: 'B12', marina: 'Port Vauban', orderRef: 'RP-2041' },
   { yachtName: 'Sjøfugl', berth: 'Quai d’Honneur 3', marina: 'Golfe-Juan', orderRef: 'CP-318' },
-  { yachtName: 'Ελπίδα', berth: '27', marina: 'Port Canto', orderRef: 'AC-77' },
+  { yachtName: 'Νηρηίς Ελπίδα', berth: '27', marina: 'Port Canto', orderRef: 'AC-77' },
 ];
 
 test.each([
@@ -11,6 +11,7 @@ test.each([
   ['upper case with accents', 'ÉTOILE', ['RP-2041']],
   ['a letter with no decomposition', 'sjofugl', ['CP-318']],
   ['an unaccented Greek name', 'ελπιδα', ['AC-77']],
+  ['a Greek name with a non-final sigma', 'νηρηισ', ['AC-77']],
   ['a berth with a straight apostrophe', "d'honneur", ['CP-318']],
   ['a marina without its hyphen', 'golfe juan', ['CP-318']],
   ['an order reference without its hyphen', 'rp2041', ['RP-2041']],

@@ -104,7 +104,7 @@ export const deliveries = {
     recordHandover: 'Record handover',
     afterCancellation: 'Handed over after cancellation',
     handedOverAt: 'Handed over: {{time}}',
-    afterCancellationMessage: 'The seller and the crew see both.',
+    afterCancellationMessage: 'Your proof is kept, and the delivery stays cancelled.',
   },
   proof: {
     pending: 'Proof pending',
@@ -148,7 +148,7 @@ export const deliveries = {
     numberPlate: 'Number plate',
     orderRef: 'Order reference',
     notSet: 'Not added yet',
-    incomplete: 'Security will ask for your name and plate.',
+    incomplete: 'Security often asks for your name and plate.',
     editProfile: 'Add your details',
   },
 };

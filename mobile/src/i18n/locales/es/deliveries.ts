@@ -20,7 +20,7 @@ export const deliveries = {
     changed: 'Modificada',
     unsent: 'Sin enviar',
     notStarted: 'Sin iniciar',
-    attempted: 'Intentada',
+    attempted: 'Ya intentada',
     handedOver: 'Entrega hecha',
   },
   list: {
@@ -104,7 +104,7 @@ export const deliveries = {
     recordHandover: 'Registrar entrega',
     afterCancellation: 'Entregado tras la cancelación',
     handedOverAt: 'Entrega: {{time}}',
-    afterCancellationMessage: 'El vendedor y la tripulación ven ambas cosas.',
+    afterCancellationMessage: 'Tu comprobante se conserva y la entrega sigue cancelada.',
   },
   proof: {
     pending: 'Comprobante pendiente',

@@ -20,7 +20,7 @@ export const deliveries = {
     changed: 'Modifiée',
     unsent: 'À envoyer',
     notStarted: 'Non démarrée',
-    attempted: 'Tentée',
+    attempted: 'Déjà tentée',
     handedOver: 'Remise',
   },
   list: {
@@ -36,7 +36,8 @@ export const deliveries = {
     nothingToday: 'Rien pour aujourd’hui',
     nothingTodayHint: 'Les nouvelles livraisons s’afficheront ici.',
     emptyTitle: 'Pas encore de livraison',
-    emptyMessage: 'Les livraisons des vendeurs auxquels vous êtes lié s’afficheront ici.',
+    emptyMessage:
+      'Les livraisons de vos boutiques s’afficheront ici dès qu’elles vous seront attribuées.',
     openStores: 'Rejoindre une boutique',
     offline: 'Trajets et remises fonctionnent, et seront envoyés au retour du réseau.',
     refreshFailed: 'Actualisation impossible',
@@ -104,7 +105,7 @@ export const deliveries = {
     recordHandover: 'Enregistrer la remise',
     afterCancellation: 'Remise après annulation',
     handedOverAt: 'Remise : {{time}}',
-    afterCancellationMessage: 'Le vendeur et l’équipage voient les deux.',
+    afterCancellationMessage: 'Votre preuve est conservée, et la livraison reste annulée.',
   },
   proof: {
     pending: 'Preuve en attente',
@@ -133,7 +134,8 @@ export const deliveries = {
   },
   unavailable: {
     title: 'Cette livraison n’est plus disponible',
-    message: 'Vous n’êtes peut-être plus lié à sa boutique, ou elle date de plus de 30 jours.',
+    message:
+      'Vous ne livrez peut-être plus pour sa boutique, ou elle a pris fin il y a plus de 30 jours.',
   },
   unreachable: {
     title: 'Impossible de charger cette livraison',

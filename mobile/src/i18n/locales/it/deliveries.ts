@@ -20,7 +20,7 @@ export const deliveries = {
     changed: 'Modificata',
     unsent: 'Da inviare',
     notStarted: 'Non avviata',
-    attempted: 'Tentata',
+    attempted: 'Già tentata',
     handedOver: 'Merce consegnata',
   },
   list: {
@@ -104,7 +104,7 @@ export const deliveries = {
     recordHandover: 'Registra la consegna',
     afterCancellation: 'Consegnato dopo l’annullamento',
     handedOverAt: 'Consegna: {{time}}',
-    afterCancellationMessage: 'Il venditore e l’equipaggio vedono entrambi.',
+    afterCancellationMessage: 'La tua prova viene conservata e la consegna resta annullata.',
   },
   proof: {
     pending: 'Prova in attesa',
@@ -133,7 +133,7 @@ export const deliveries = {
   },
   unavailable: {
     title: 'Questa consegna non è più disponibile',
-    message: 'Forse non lavori più con il suo negozio, oppure è conclusa da più di 30 giorni.',
+    message: 'Forse non lavori più con il suo negozio, oppure si è conclusa più di 30 giorni fa.',
   },
   unreachable: {
     title: 'Impossibile caricare questa consegna',

@@ -2,11 +2,11 @@ export const notifications = {
   channelName: 'Consegne',
   tracking: {
     title: 'Posizione condivisa',
-    body: 'La condivisione termina alla consegna o quando metti in pausa il tragitto.',
+    body: 'La condivisione termina alla consegna o quando metti in pausa il viaggio.',
   },
   trip_reminder: {
     title: 'Sei ancora in viaggio?',
-    body: 'Il tragitto è iniziato 2 ore fa. Consegna o mettilo in pausa per non condividere più la posizione.',
+    body: 'Il viaggio è iniziato 2 ore fa. Consegna o mettilo in pausa per non condividere più la posizione.',
   },
   proof_reminder: {
     title: 'Una prova è in attesa di invio',
