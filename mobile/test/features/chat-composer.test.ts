@@ -35,7 +35,7 @@ test.each(['At the gate', 'I’m at the berth', 'Need a hand, please'])(
   },
 );
 
-test('words a quick reply for a tender handover', async () => {
+test('offers a landing point quick reply for a tender handover', async () => {
   await renderChat({ handoverType: 'tender' });
 
   expect(await screen.findByRole('button', { name: 'I’m at the landing point' })).toBeOnTheScreen();

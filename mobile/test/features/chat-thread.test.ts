@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import {
   failRequests,
@@ -6,6 +6,7 @@ import {
   typeText,
   waitUntilTextIsAbsent,
 } from '../support/account-flows.ts';
+import { createTestDevice } from '../support/create-test-device.tsx';
 import {
   HOUR_MS,
   postMessage,
@@ -14,6 +15,7 @@ import {
   submitProof,
 } from '../support/delivery-flows.ts';
 import { createAssignedDelivery, createCrew } from '../support/factories.ts';
+import { renderApp } from '../support/render-app.tsx';
 
 async function renderChat() {
   const fixture = await createAssignedDelivery();
@@ -76,6 +78,33 @@ describe('messages', () => {
     device.network.setAirplaneMode(false);
 
     expect(await screen.findByLabelText(/At gate B, .*, Sent$/)).toBeOnTheScreen();
+  });
+});
+
+describe('a thread that failed to download', () => {
+  async function renderUnloadedThread() {
+    const { seller, driver, delivery } = await createAssignedDelivery();
+    await postMessage(seller, delivery, 'Keep the box');
+    const device = createTestDevice();
+    failRequests(device, '/messages', 'service_unavailable');
+    await renderApp({ driver, device, initialUrl: `/deliveries/${delivery.id}/chat` });
+    return device;
+  }
+
+  test('counts the messages that the server has', async () => {
+    await renderUnloadedThread();
+
+    expect(await screen.findByText(/^This chat has 1 message\./)).toBeOnTheScreen();
+  });
+
+  test('downloads on Retry', async () => {
+    const device = await renderUnloadedThread();
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    device.network.setInterceptor(null);
+
+    await fireEvent.press(retryButton);
+
+    expect(await screen.findByText('Keep the box')).toBeOnTheScreen();
   });
 });
 

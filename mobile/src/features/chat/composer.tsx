@@ -41,7 +41,7 @@ export function Composer({ delivery, onQueued }: { delivery: Delivery; onQueued:
         </Text>
       )}
       <View style={styles.inputRow}>
-        {/* No maxLength: it counts UTF-16 units, and cuts pasted text without a word. */}
+        {/* No maxLength: it counts UTF-16 units, and silently truncates pasted text. */}
         <TextInput
           aria-label={t('message')}
           placeholder={t('message')}

@@ -5,18 +5,21 @@ import { Button } from '../../ui/button.tsx';
 import { FieldError } from '../../ui/field-error.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
+import { useAnnouncement } from '../../ui/use-announcement.ts';
+import { getFailureReasonKey } from '../runtime/failure-reason.ts';
 import { useAccount } from '../runtime/use-account.ts';
 import { useCommand } from '../runtime/use-command.ts';
-import { getFailureReasonKey } from '../runtime/failure-reason.ts';
 
 export function FailedMessageActions({ itemId, code }: { itemId: string; code: string }) {
   const { t } = useTranslation(['chat', 'common', 'deliveries', 'settings']);
   const { retryFailedItem, discardFailedItem } = useAccount();
   const { run, hasFailed } = useCommand();
+  const reason = t(getFailureReasonKey(code));
+  useAnnouncement(`${t('statuses.failed')}. ${reason}`);
   return (
     <View style={styles.failure}>
       <Text variant="secondary" color="danger" align="right">
-        {t(getFailureReasonKey(code))}
+        {reason}
       </Text>
       <View style={styles.actions}>
         <Button

@@ -1,19 +1,18 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Delivery } from '@yacht-delivery/contract';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getDayOffset } from '../../i18n/calendar-days.ts';
 import { Banner } from '../../ui/banner.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
 import { useFormatter } from '../../ui/formatter-context.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { announce } from '../../ui/use-announcement.ts';
 import { useCurrentTimeMs } from '../runtime/use-current-time.ts';
 import { useIsOnline } from '../runtime/use-is-online.ts';
 import type { ChatEntry } from './create-chat-entries.ts';
+import { EmptyThread } from './empty-thread.tsx';
 import { MessageRow } from './message-row.tsx';
 import { useChatEntries } from './use-chat-entries.ts';
 
@@ -28,7 +27,7 @@ interface MessageListProps {
 
 export function MessageList({ ref, delivery, isReadOnly }: MessageListProps) {
   const { t } = useTranslation(['chat', 'common']);
-  const { id, timeZone, yachtName, seller } = delivery;
+  const { id, timeZone } = delivery;
   const entries = useChatEntries(id);
   const { formatDay } = useFormatter();
   const nowMs = useCurrentTimeMs();
@@ -54,17 +53,13 @@ export function MessageList({ ref, delivery, isReadOnly }: MessageListProps) {
     );
 
   if (entries.length === 0) {
-    const message = t('emptyMessage', { yachtName, storeName: seller.storeName });
     return (
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.content, styles.fill]}
       >
-        <EmptyState
-          icon={MessageCircle}
-          title={t(delivery.messageCount > 0 ? 'notLoadedTitle' : 'emptyTitle')}
-          message={isReadOnly ? undefined : message}
-        />
+        <EmptyThread delivery={delivery} isReadOnly={isReadOnly} />
         {offlineNotice}
       </ScrollView>
     );

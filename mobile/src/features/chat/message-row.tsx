@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../ui/formatter-context.tsx';
-import { Icon } from '../../ui/icon.tsx';
+import { InlineIcon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
@@ -59,7 +59,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
           <Text variant="caption" weight="regular" color={detailColor} isTabular>
             {isFailed ? `${time} · ${t('statuses.failed')}` : time}
           </Text>
-          {isOwn && <Icon icon={STATUS_ICONS[status]} color={detailColor} size={14} />}
+          {isOwn && <InlineIcon icon={STATUS_ICONS[status]} color={detailColor} size={14} />}
         </View>
       </View>
       {failureCode !== null && <FailedMessageActions key={id} itemId={id} code={failureCode} />}

@@ -5,8 +5,13 @@ export const chat = {
   statuses: { sent: 'Sent', queued: 'Waiting to send', failed: 'Not sent' },
   discard: 'Discard',
   emptyTitle: 'No messages yet',
-  notLoadedTitle: 'The messages haven’t loaded yet',
-  emptyMessage: 'The crew of {{yachtName}} and {{storeName}} both read what you write here.',
+  notLoadedTitle: 'Messages not loaded yet',
+  notLoadedMessage_one:
+    'This chat has {{count, number}} message. It will appear here once it downloads.',
+  notLoadedMessage_other:
+    'This chat has {{count, number}} messages. They will appear here once they download.',
+  closedEmptyTitle: 'No messages',
+  emptyMessage: '{{storeName}} and the crew of {{yachtName}} both read what you write here.',
   offline: 'Your messages will send when you’re back online.',
   readOnlyTitle: 'This chat has closed',
   readOnlyMessage: 'Chats close 48 hours after a delivery ends. You can still read this one.',

@@ -5,8 +5,12 @@ export const chat = {
   statuses: { sent: 'Envoyé', queued: 'En attente d’envoi', failed: 'Non envoyé' },
   discard: 'Supprimer',
   emptyTitle: 'Pas encore de message',
-  notLoadedTitle: 'Les messages ne sont pas encore chargés',
-  emptyMessage: 'L’équipage de {{yachtName}} et {{storeName}} lisent ce que vous écrivez ici.',
+  notLoadedTitle: 'Messages pas encore chargés',
+  notLoadedMessage_one: 'Il y a {{count, number}} message. Il s’affichera ici une fois téléchargé.',
+  notLoadedMessage_other:
+    'Il y a {{count, number}} messages. Ils s’afficheront ici une fois téléchargés.',
+  closedEmptyTitle: 'Aucun message',
+  emptyMessage: '{{storeName}} et l’équipage de {{yachtName}} lisent ce que vous écrivez ici.',
   offline: 'Vos messages partiront au retour du réseau.',
   readOnlyTitle: 'Cette discussion est fermée',
   readOnlyMessage:
