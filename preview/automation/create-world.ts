@@ -51,6 +51,22 @@ async function createSession(email: string) {
 
 /** What the driver did earlier. Signing in on the phone revokes the session that these use. */
 function createDriverActions(api: ApiClient) {
+  /** Resolves to the proof's id. */
+  async function recordProofWithoutPhoto(
+    { id }: Delivery,
+    overrides: Partial<ProofSubmission> = {},
+  ) {
+    const body = {
+      id: randomUUID(),
+      signedName: 'A. Lindqvist',
+      signature: { ...SIGNATURE_SIZE, strokes: createSignatureStrokes(SIGNATURE_SIZE) },
+      capturedAt: new Date().toISOString(),
+      ...overrides,
+    };
+    await api(routes.submitProof, { params: { id }, body });
+    return body.id;
+  }
+
   return {
     async recordFailedAttempt(
       { id: deliveryId }: Delivery,
@@ -64,18 +80,12 @@ function createDriverActions(api: ApiClient) {
       const body = { endedAt, endReason: 'failed', failureReason, note } as const;
       return api(routes.endTrip, { params: { id }, body });
     },
-    async recordProof({ id }: Delivery, overrides: Partial<ProofSubmission> = {}) {
-      const body = {
-        id: randomUUID(),
-        signedName: 'A. Lindqvist',
-        signature: { ...SIGNATURE_SIZE, strokes: createSignatureStrokes(SIGNATURE_SIZE) },
-        capturedAt: new Date().toISOString(),
-        ...overrides,
-      };
-      await api(routes.submitProof, { params: { id }, body });
+    recordProofWithoutPhoto,
+    async recordProof(delivery: Delivery, overrides: Partial<ProofSubmission> = {}) {
+      const proofId = await recordProofWithoutPhoto(delivery, overrides);
       const photo = await sharp(Buffer.from(SCENE_SVG)).resize(600).jpeg().toBuffer();
-      const query = { proofId: body.id };
-      return api(routes.uploadProofPhoto, { params: { id }, query, body: new Uint8Array(photo) });
+      const input = { params: { id: delivery.id }, query: { proofId } };
+      return api(routes.uploadProofPhoto, { ...input, body: new Uint8Array(photo) });
     },
   };
 }

@@ -1,7 +1,8 @@
 import { DURATIONS, routes } from '@yacht-delivery/contract';
 import { randomUUID } from 'node:crypto';
 import { defineScene, type SceneContext } from '../define-scene.ts';
-import { openDelivery, rejectRequests } from '../steps/delivery-steps.ts';
+import { failRequests } from '../intercept-requests.ts';
+import { openDelivery } from '../steps/delivery-steps.ts';
 
 const DRIVER_MESSAGE = 'Will do. 10 minutes away.';
 
@@ -51,7 +52,7 @@ defineScene('failed', {
   prepareData: createThread,
   async drive(context) {
     await openThread(context);
-    await rejectRequests(context, '**/messages', 400, 'validation_failed');
+    await failRequests(context.page, '/messages', 'validation_failed');
     await sendMessage(context, 'At gate B');
     await context.waitForText(context.t('chat:discard'));
   },
@@ -88,6 +89,15 @@ defineScene('read-only', {
     await page.clock.setFixedTime(Date.now() + DURATIONS.chatOpenAfterCompletionMs);
     await phone.setState({ isAppActive: true });
     await waitForText(t('chat:readOnlyTitle'));
+  },
+});
+
+defineScene('messages not loaded', {
+  prepareData: createThread,
+  preparePhone: ({ page }) => failRequests(page, '/messages?*', 'service_unavailable'),
+  async drive(context) {
+    await openDelivery(context, context.day.aurora, '/chat');
+    await context.waitForText(context.t('chat:notLoadedTitle'));
   },
 });
 

@@ -1,6 +1,7 @@
 import { POSITIONS } from '../../automation/sample-data.ts';
 import { defineScene } from '../define-scene.ts';
-import { startTripInPlace } from '../steps/delivery-steps.ts';
+import { stallRequests } from '../intercept-requests.ts';
+import { LOCATION_BLOCKED, startTripOnCurrentScreen } from '../steps/delivery-steps.ts';
 import { queueWorkOffline } from '../steps/queue-work.ts';
 
 defineScene('active trip', {
@@ -10,9 +11,19 @@ defineScene('active trip', {
   async drive(context) {
     const { day, t, waitForText } = context;
     await waitForText(day.aurora.yachtName);
-    await startTripInPlace(context, day.aurora);
+    await startTripOnCurrentScreen(context, day.aurora);
     await waitForText(t('trip:sharing.sharing'));
     await context.page.getByText(t('deliveries:flags.unsent')).waitFor({ state: 'hidden' });
+  },
+});
+
+defineScene('location not shared', {
+  phoneState: LOCATION_BLOCKED,
+  prepareData: ({ world, day }) => world.sendMessage(day.aurora, 'crew', 'Use the port side.'),
+  async drive(context) {
+    await context.waitForText(context.t('deliveries:unreadMessages', { count: 1 }));
+    await startTripOnCurrentScreen(context, context.day.aurora);
+    await context.waitForText(context.t('trip:sharing.denied'));
   },
 });
 
@@ -83,7 +94,7 @@ defineScene('empty', {
 });
 
 defineScene('loading', {
-  preparePhone: ({ page }) => page.route('**/sync', () => undefined),
+  preparePhone: ({ page }) => stallRequests(page, '/sync'),
   drive: ({ page }) => page.getByRole('progressbar').first().waitFor(),
 });
 

@@ -1,7 +1,12 @@
 import { createProofLine } from '@yacht-delivery/contract';
 import { randomUUID } from 'node:crypto';
 import { defineScene, type SceneContext } from '../define-scene.ts';
-import { openDelivery, rejectRequests, startTripInPlace } from '../steps/delivery-steps.ts';
+import { failRequests } from '../intercept-requests.ts';
+import {
+  LOCATION_BLOCKED,
+  openDelivery,
+  startTripOnCurrentScreen,
+} from '../steps/delivery-steps.ts';
 import { openSignatureStep, signOnPad } from '../steps/trip.ts';
 
 async function completeHandover(context: SceneContext) {
@@ -24,8 +29,17 @@ defineScene('en route', {
   prepareData: ({ world, day }) => world.sendMessage(day.aurora, 'crew', 'Use the port side.'),
   async drive(context) {
     await showAurora(context, 'Wild sea bass');
-    await startTripInPlace(context, context.day.aurora);
+    await startTripOnCurrentScreen(context, context.day.aurora);
     await context.waitForText(context.t('trip:sharing.sharing'));
+  },
+});
+
+defineScene('location not shared', {
+  phoneState: LOCATION_BLOCKED,
+  async drive(context) {
+    await showAurora(context, 'Wild sea bass');
+    await startTripOnCurrentScreen(context, context.day.aurora);
+    await context.waitForText(context.t('trip:sharing.denied'));
   },
 });
 
@@ -42,6 +56,20 @@ defineScene('proof pending', {
 defineScene('proof sent', {
   prepareData: ({ world, day }) => world.recordProof(day.aurora),
   drive: (context) => showAurora(context, context.t('deliveries:detail.signedOrder')),
+});
+
+defineScene('proof sent without its photo', {
+  prepareData: ({ world, day }) => world.recordProofWithoutPhoto(day.aurora),
+  drive: (context) => showAurora(context, context.t('deliveries:proof.noPhoto')),
+});
+
+defineScene('enlarged photo', {
+  prepareData: ({ world, day }) => world.recordProof(day.aurora),
+  async drive(context) {
+    await openDelivery(context, context.day.aurora);
+    await context.tap(context.t('deliveries:proof.photo'));
+    await context.page.getByRole('dialog').waitFor();
+  },
 });
 
 defineScene('lines as signed', {
@@ -63,7 +91,7 @@ defineScene('lines as signed', {
 
 defineScene('proof failed', {
   async drive(context) {
-    await rejectRequests(context, '**/proof/photo*', 400, 'invalid_photo');
+    await failRequests(context.page, '/proof/photo*', 'invalid_photo');
     await context.waitForText(context.day.aurora.yachtName);
     await completeHandover(context);
     await context.waitForText(context.t('settings:failed.reasons.badPhoto'));
@@ -109,9 +137,9 @@ defineScene('changed to a tender, with a new window and lines', {
 
 defineScene('trip start rejected', {
   async drive(context) {
-    await rejectRequests(context, '**/trips', 409, 'trip_in_progress');
+    await failRequests(context.page, '/trips', 'trip_in_progress');
     await showAurora(context, 'Wild sea bass');
-    await startTripInPlace(context, context.day.aurora);
+    await startTripOnCurrentScreen(context, context.day.aurora);
     await context.waitForText(context.t('deliveries:rejectedStart.title'));
   },
 });
