@@ -8,8 +8,8 @@ import { ACTIONS } from './schedule.ts';
 import { checkCrewPosition, checkStep, checkStoredTrips } from './step-checks.ts';
 
 const INITIAL_DELIVERY_COUNT = 3;
-/** A half-open socket takes up to 30 s to detect and 15 s to replace. */
-const MIN_RECOVERY_MS = 45_000;
+/** A read that hangs takes 60 s to time out, and the socket up to 15 s more to fetch again. */
+const MIN_RECOVERY_MS = 75_000;
 /** The longest backoff, once for the trip queue and once for the photo queue. */
 const MAX_RECOVERY_MS = 20 * MINUTE_MS;
 
