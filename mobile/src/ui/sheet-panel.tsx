@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   SlideOutDown,
@@ -16,6 +16,7 @@ import { Text } from './text.tsx';
 import { createStyles } from './theme.ts';
 import { DURATION_MS, RADIUS, SIZE, SPACING, type Tone } from './tokens.ts';
 import { useAnnouncement } from './use-announcement.ts';
+import { useKeyboardDidShow } from './use-keyboard-did-show.ts';
 
 export interface SheetPanelProps {
   title: string;
@@ -45,12 +46,7 @@ export function SheetPanel({ title, message, icon, iconTone, onClose, children }
   }, [offsetY]);
 
   // A sheet ends with its field and its button, which the keyboard must not push out of view.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
+  useKeyboardDidShow(() => scrollRef.current?.scrollToEnd());
 
   return (
     <Animated.View exiting={SlideOutDown.duration(DURATION_MS.medium)} style={styles.container}>

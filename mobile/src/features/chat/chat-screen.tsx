@@ -7,6 +7,7 @@ import type { DeliveryView } from '../../sync/cache/delivery-views.ts';
 import { BackHeader } from '../../ui/back-header.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { useKeyboardDidShow } from '../../ui/use-keyboard-did-show.ts';
 import { CallSheet, canCall } from '../deliveries/call-sheet.tsx';
 import { DeliveryUnavailableScreen } from '../deliveries/delivery-unavailable-screen.tsx';
 import { useRouteDelivery } from '../deliveries/use-route-delivery.ts';
@@ -28,7 +29,10 @@ function Chat({ delivery }: { delivery: DeliveryView }) {
   const [isCallSheetOpen, setIsCallSheetOpen] = useState(false);
   const isReadOnly = isChatReadOnly(delivery, useCurrentTimeMs());
   const { id, yachtName, berth, seller } = delivery;
+  const scrollToLatest = () => listRef.current?.scrollToEnd({ animated: true });
   useMarkRead(delivery);
+  // FlashList stops following the end when the keyboard shrinks it faster than it scrolls.
+  useKeyboardDidShow(scrollToLatest);
 
   const header = (
     <BackHeader
@@ -48,7 +52,7 @@ function Chat({ delivery }: { delivery: DeliveryView }) {
   const footer = isReadOnly ? (
     <ReadOnlyNotice deliveryId={id} />
   ) : (
-    <Composer delivery={delivery} onQueued={() => listRef.current?.scrollToEnd()} />
+    <Composer delivery={delivery} onQueued={scrollToLatest} />
   );
 
   return (

@@ -16,7 +16,7 @@ import { EmptyThread } from './empty-thread.tsx';
 import { MessageRow } from './message-row.tsx';
 import { useChatEntries } from './use-chat-entries.ts';
 
-/** Follows new messages and the keyboard, unless the driver has scrolled up to read. */
+/** Follows new messages, unless the driver has scrolled up to read. */
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
 
 interface MessageListProps {
