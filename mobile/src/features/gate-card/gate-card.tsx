@@ -17,8 +17,8 @@ const MAX_CARD_FONT_SCALE = 1.25;
 
 function getBerthFontSize({ length }: string): number {
   if (length <= 3) return 96;
-  if (length <= 6) return 68;
-  return length <= 16 ? 44 : 32;
+  if (length <= 5) return 68;
+  return length <= 11 ? 44 : 32;
 }
 
 /** For a guard to read through a van's window. */

@@ -104,7 +104,7 @@ export const deliveries = {
     recordHandover: 'Record handover',
     afterCancellation: 'Handed over after cancellation',
     handedOverAt: 'Handed over: {{time}}',
-    afterCancellationMessage: 'Your proof is kept, and the delivery stays cancelled.',
+    afterCancellationMessage: 'It stays cancelled, and your proof is kept.',
   },
   proof: {
     pending: 'Proof pending',
