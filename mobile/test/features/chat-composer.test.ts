@@ -35,6 +35,20 @@ test.each(['At the gate', 'I’m at the berth', 'Need a hand, please'])(
   },
 );
 
+test('queues a quick reply once when the second tap follows the storage write', async () => {
+  const { device, account } = await renderChat();
+  device.network.setAirplaneMode(true);
+  jest.spyOn(device.clock, 'getTimeMs').mockReturnValue(Date.now());
+  const getQueuedBodies = () => account.outboxItems.get().map((item) => item.payload.body);
+  await pressButton('At the gate');
+  await waitFor(() => expect(getQueuedBodies()).toHaveLength(1));
+
+  await pressButton('At the gate');
+  await pressButton('I’m at the berth');
+
+  await waitFor(() => expect(getQueuedBodies()).toEqual(['At the gate', 'I’m at the berth']));
+});
+
 test('offers a landing point quick reply for a tender handover', async () => {
   await renderChat({ handoverType: 'tender' });
 
