@@ -57,7 +57,8 @@ export function useCodeForm(email: string) {
   function changeCode(nextCode: string) {
     if (nextCode === code) return;
     setCode(nextCode);
-    setError(null);
+    // Typing does not make an expired or locked code usable again.
+    if (!error?.isCodeUnusable) setError(null);
     if (nextCode.length === LIMITS.loginCodeLength) runSignIn(() => signIn(nextCode));
   }
 
