@@ -33,6 +33,7 @@ export interface TrackingNotificationText {
 /** Fixes do not return through this interface: the entry point passes them to the runtime. */
 export interface LocationService {
   getPermission: () => Promise<LocationPermission>;
+  /** On Android, also offers to switch location on. */
   requestForegroundPermission: () => Promise<void>;
   requestBackgroundPermission: () => Promise<void>;
   /**

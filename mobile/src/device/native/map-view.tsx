@@ -99,7 +99,7 @@ function TripMap(props: MapViewProps) {
         />
       )}
       {gate && (
-        <PinMarker pin={gate} fillColor={colors.surface} inkColor={colors.text} zIndex={1} />
+        <PinMarker pin={gate} fillColor={colors.brand} inkColor={colors.onBrand} zIndex={1} />
       )}
       <PinMarker pin={berth} fillColor={colors.accent} inkColor={colors.onAccent} zIndex={2} />
       {driver && <DriverMarker driver={driver} color={colors.primary} />}

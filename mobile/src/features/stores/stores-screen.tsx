@@ -1,16 +1,14 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SkeletonList } from '../../ui/skeleton.tsx';
-import { usePendingAction } from '../../ui/use-pending-action.ts';
 import { useRefreshControl } from '../../ui/use-refresh-control.tsx';
+import { LoadFailure } from '../runtime/load-failure.tsx';
 import { useAccount } from '../runtime/use-account.ts';
 import { useIsOnline } from '../runtime/use-is-online.ts';
 import { useStore } from '../runtime/use-store.ts';
@@ -51,7 +49,9 @@ export function StoresScreen() {
       )}
       {links && <LinkSections links={links} onSelect={setSelectedLinkId} />}
       {loadStatus === 'loading' && <SkeletonList rowCount={3} />}
-      {loadStatus === 'failed' && <LoadFailure />}
+      {loadStatus === 'failed' && (
+        <LoadFailure title={t('loadFailed.title')} message={t('loadFailed.message')} />
+      )}
       {selectedLink && (
         <LinkSheet
           key={selectedLink.id}
@@ -62,27 +62,5 @@ export function StoresScreen() {
       )}
       <RequestSheet isOpen={isRequestOpen} onClose={() => setIsRequestOpen(false)} />
     </Screen>
-  );
-}
-
-function LoadFailure() {
-  const { t } = useTranslation(['stores', 'common']);
-  const { refresh } = useAccount();
-  const [isRetrying, runAction] = usePendingAction();
-  return (
-    <EmptyState
-      icon={CloudOff}
-      tone="warning"
-      title={t('loadFailed.title')}
-      message={t('loadFailed.message')}
-    >
-      <Button
-        label={t('common:retry')}
-        icon={RefreshCw}
-        size="compact"
-        isBusy={isRetrying}
-        onPress={() => runAction(refresh)}
-      />
-    </EmptyState>
   );
 }
