@@ -11,8 +11,6 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'lucide-react-native',
   '@shopify/flash-list',
   '@formatjs',
-  'fast-check',
-  'pure-rand',
 ];
 
 function createProject(platform, preset, testMatch) {
@@ -38,7 +36,10 @@ function createProject(platform, preset, testMatch) {
 export default {
   globalSetup: '<rootDir>/test/setup/start-dev-server.ts',
   globalTeardown: '<rootDir>/test/setup/stop-dev-server.ts',
-  testTimeout: 60_000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
+  // With a cold cache, the first test of a worker also compiles the app.
+  testTimeout: 180_000,
   projects: [
     createProject('ios', iosPreset, ['<rootDir>/**/*.test.{ts,tsx}']),
     createProject('android', androidPreset, ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}']),
