@@ -12,7 +12,7 @@ export const DRIVER_PROFILE = {
   numberPlate: 'GH-482-KT',
 };
 
-/** Replaces the sample names, to test layouts. */
+/** Lengthens the sample names, to test layouts. */
 export const LONG_NAMES = {
   storeNameSuffix: ' & Fine Foods International Superyacht Supplies',
   yachtNameSuffix: ' of the Southern Mediterranean Seas II',

@@ -10,13 +10,18 @@ const STROKES = [
   ],
 ];
 
-export function createSignatureStrokes({ width, height }: { width: number; height: number }) {
+function createSignatureStrokes({ width, height }: { width: number; height: number }) {
   return STROKES.map((stroke) =>
     Array.from({ length: stroke.length / 2 }, (_, index) => ({
       x: ((stroke[index * 2] ?? 0) * width) / 100,
       y: ((stroke[index * 2 + 1] ?? 0) * height) / 100,
     })),
   );
+}
+
+export function createSampleSignature() {
+  const size = { width: 358, height: 300 };
+  return { ...size, strokes: createSignatureStrokes(size) };
 }
 
 export async function drawSignature(pad: Locator): Promise<void> {

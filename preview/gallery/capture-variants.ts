@@ -32,7 +32,7 @@ export async function captureImage(page: Page, testInfo: TestInfo, variantName: 
   testInfo.attachments.push({ name: variantName, path: imagePath, contentType: 'image/png' });
 }
 
-/** The variants that need no second drive through the app. */
+/** The variants that need no second run of the scene. */
 export async function captureVariants(page: Page, testInfo: TestInfo, isMain: boolean) {
   await captureImage(page, testInfo, 'light');
   await page.emulateMedia({ colorScheme: 'dark' });

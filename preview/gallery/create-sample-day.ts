@@ -1,22 +1,22 @@
 import { routes } from '@yacht-delivery/contract';
-import type { World } from '../automation/create-world.ts';
+import type { Fixture } from '../automation/create-fixture.ts';
 import { DRIVER_PROFILE, STORE_NAMES } from '../automation/sample-data.ts';
 
 export type SampleDay = Awaited<ReturnType<typeof createSampleDay>>;
 
 /** A driver with a profile, three stores, three deliveries today and one tomorrow. */
-export async function createSampleDay(world: World) {
-  await world.driverApi(routes.updateDriver, { body: DRIVER_PROFILE });
-  const riviera = await world.createLinkedSeller(STORE_NAMES.riviera);
-  const cave = await world.createLinkedSeller(STORE_NAMES.cave);
-  const azur = await world.createLinkedSeller(STORE_NAMES.azur);
+export async function createSampleDay(fixture: Fixture) {
+  await fixture.driverApi(routes.updateDriver, { body: DRIVER_PROFILE });
+  const riviera = await fixture.createLinkedSeller(STORE_NAMES.riviera);
+  const cave = await fixture.createLinkedSeller(STORE_NAMES.cave);
+  const azur = await fixture.createLinkedSeller(STORE_NAMES.azur);
   return {
     riviera,
     cave,
     azur,
-    aurora: await world.createDelivery(riviera, 'aurora'),
-    blueHorizon: await world.createDelivery(cave, 'blueHorizon'),
-    ladyMarlin: await world.createDelivery(riviera, 'ladyMarlin'),
-    sirocco: await world.createDelivery(azur, 'sirocco'),
+    aurora: await fixture.createDelivery(riviera, 'aurora'),
+    blueHorizon: await fixture.createDelivery(cave, 'blueHorizon'),
+    ladyMarlin: await fixture.createDelivery(riviera, 'ladyMarlin'),
+    sirocco: await fixture.createDelivery(azur, 'sirocco'),
   };
 }

@@ -1,7 +1,7 @@
 import { test, type Locator, type Page } from '@playwright/test';
 import type { i18n as I18n } from 'i18next';
 import { createI18n, findSupportedLocale } from '../../mobile/src/i18n/create-i18n.ts';
-import { createWorld, type World } from '../automation/create-world.ts';
+import { createFixture, type Fixture } from '../automation/create-fixture.ts';
 import { GRANTED_PERMISSIONS, preparePhone } from '../automation/phone-context.ts';
 import { POSITIONS } from '../automation/sample-data.ts';
 import { PHONE_WINDOW_NAME, type PhoneState } from '../src/phone/phone-state.ts';
@@ -11,7 +11,7 @@ import { createPhoneControls, type PhoneControls } from './phone-controls.ts';
 import { FRENCH_PROJECT, LONG_NAMES_PROJECT, MAIN_TAG, STANDARD_PROJECT } from './projects.ts';
 
 interface SceneData {
-  world: World;
+  fixture: Fixture;
   /** Reading it throws in a scene with `isEmpty`. */
   day: SampleDay;
 }
@@ -35,7 +35,7 @@ interface Scene {
   isEmpty?: boolean;
   /** By default the phone is online, near Aurora, and has every permission. */
   phoneState?: Partial<PhoneState>;
-  /** Runs before the app opens, while `world.driverApi` is still valid. */
+  /** Runs before the app opens, while `fixture.driverApi` is still valid. */
   prepareData?: (data: SceneData) => Promise<unknown>;
   /** Runs after the app opens and before it signs in. */
   preparePhone?: (context: SceneContext) => Promise<unknown>;
@@ -81,14 +81,14 @@ export function defineScene(name: string, scene: Scene): void {
   test(name, { tag: scene.isMain ? [MAIN_TAG] : [] }, async ({ page }, testInfo) => {
     const projectName = testInfo.project.name;
     const languageTag = projectName === FRENCH_PROJECT ? 'fr-FR' : 'en-GB';
-    const world = await createWorld({ hasLongNames: projectName === LONG_NAMES_PROJECT });
-    const day = scene.isEmpty ? MISSING_DAY : await createSampleDay(world);
-    await scene.prepareData?.({ world, day });
+    const fixture = await createFixture({ hasLongNames: projectName === LONG_NAMES_PROJECT });
+    const day = scene.isEmpty ? MISSING_DAY : await createSampleDay(fixture);
+    await scene.prepareData?.({ fixture, day });
 
     const phoneState = {
       ...GRANTED_PERMISSIONS,
       languageTag,
-      timeZone: world.timeZone,
+      timeZone: fixture.timeZone,
       position: POSITIONS.nearby,
       ...scene.phoneState,
     };
@@ -96,9 +96,9 @@ export function defineScene(name: string, scene: Scene): void {
     const phone = createPhoneControls(page);
     await phone.launchApp();
     const { t } = createI18n(findSupportedLocale([phoneState.languageTag]));
-    const context = { world, day, page, phone, t, ...createPageActions(page) };
+    const context = { fixture, day, page, phone, t, ...createPageActions(page) };
     await scene.preparePhone?.(context);
-    if (!scene.isSignedOut) await phone.signIn(world.driver.email);
+    if (!scene.isSignedOut) await phone.signIn(fixture.driver.email);
     await scene.drive(context);
 
     await page.mouse.move(0, 0);

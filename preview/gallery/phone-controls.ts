@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { FakeDevice } from '../../mobile/dev/create-fake-device.ts';
-import { requestLoginCode } from '../automation/create-world.ts';
+import { requestLoginCode } from '../automation/api.ts';
 import type { PhoneState } from '../src/phone/phone-state.ts';
 
 export type PhoneControls = ReturnType<typeof createPhoneControls>;
@@ -12,7 +12,7 @@ export function createPhoneControls(page: Page) {
       page.evaluate((changes) => void window.phone.store.setState(changes), state),
 
     /** Runs `callback` in the browser, so it can use nothing but its own two parameters. */
-    async useDevice<Argument = undefined>(
+    async evaluateOnDevice<Argument = undefined>(
       callback: (device: FakeDevice, argument: Argument) => unknown,
       argument?: Argument,
     ) {

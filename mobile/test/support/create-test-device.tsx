@@ -24,11 +24,11 @@ function createCameraView(photoFiles, isWorking: boolean) {
 }
 
 /** Its host view has the test id `map-view` and carries the map's props. */
-function createMapView(recenterMap, isLoading: boolean) {
+function createMapView(recenterMap, isWorking: boolean) {
   return function TestMapView({ ref, onLoad, ...props }: MapViewProps) {
     useImperativeHandle(ref, () => ({ recenter: recenterMap }));
     useEffect(() => {
-      if (isLoading) onLoad();
+      if (isWorking) onLoad();
     }, [onLoad]);
     return <View testID="map-view" {...props} />;
   };

@@ -6,16 +6,16 @@ import { openDelivery } from '../steps/delivery-steps.ts';
 
 const DRIVER_MESSAGE = 'Will do. 10 minutes away.';
 
-async function createThread({ world, day }: Pick<SceneContext, 'world' | 'day'>) {
+async function createThread({ fixture, day }: Pick<SceneContext, 'fixture' | 'day'>) {
   const sellerMessage = 'The sea bass is in the blue cool box. Please bring the box back.';
-  await world.sendMessage(day.aurora, 'seller', sellerMessage);
-  await world.sendMessage(
+  await fixture.sendMessage(day.aurora, 'seller', sellerMessage);
+  await fixture.sendMessage(
     day.aurora,
     'crew',
     'Morning! Guests are aboard, so please use the port side.',
   );
   const body = { clientId: randomUUID(), body: DRIVER_MESSAGE };
-  await world.driverApi(routes.createMessage, { params: { id: day.aurora.id }, body });
+  await fixture.driverApi(routes.createMessage, { params: { id: day.aurora.id }, body });
 }
 
 async function openThread(context: SceneContext) {
@@ -79,7 +79,7 @@ defineScene('over the length limit', {
 defineScene('read-only', {
   async prepareData(data) {
     await createThread(data);
-    await data.world.recordProof(data.day.aurora);
+    await data.fixture.recordProof(data.day.aurora);
   },
   async drive(context) {
     const { page, phone, t, waitForText } = context;

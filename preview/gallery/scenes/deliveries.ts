@@ -7,7 +7,7 @@ import { queueWorkOffline } from '../steps/queue-work.ts';
 defineScene('active trip', {
   isMain: true,
   phoneState: { position: POSITIONS.far },
-  prepareData: ({ world, day }) => world.updateDelivery(day.ladyMarlin, { berth: '31' }),
+  prepareData: ({ fixture, day }) => fixture.updateDelivery(day.ladyMarlin, { berth: '31' }),
   async drive(context) {
     const { day, t, waitForText } = context;
     await waitForText(day.aurora.yachtName);
@@ -19,7 +19,7 @@ defineScene('active trip', {
 
 defineScene('location not shared', {
   phoneState: LOCATION_BLOCKED,
-  prepareData: ({ world, day }) => world.sendMessage(day.aurora, 'crew', 'Use the port side.'),
+  prepareData: ({ fixture, day }) => fixture.sendMessage(day.aurora, 'crew', 'Use the port side.'),
   async drive(context) {
     await context.waitForText(context.t('deliveries:unreadMessages', { count: 1 }));
     await startTripOnCurrentScreen(context, context.day.aurora);
@@ -28,29 +28,29 @@ defineScene('location not shared', {
 });
 
 defineScene('three groups', {
-  async prepareData({ world, day }) {
-    await world.recordProof(day.aurora);
-    await world.cancelDelivery(day.ladyMarlin);
+  async prepareData({ fixture, day }) {
+    await fixture.recordProof(day.aurora);
+    await fixture.cancelDelivery(day.ladyMarlin);
   },
   drive: ({ t, waitForText }) => waitForText(t('deliveries:list.done')),
 });
 
 defineScene('overdue, attempted and unread chat', {
   isMain: true,
-  async prepareData({ world, day }) {
-    const window = { windowStart: world.getTime('07:30'), windowEnd: world.getTime('08:30') };
+  async prepareData({ fixture, day }) {
+    const window = { windowStart: fixture.getTime('07:30'), windowEnd: fixture.getTime('08:30') };
     const overrides = { ...window, orderRef: 'RP-2038', yachtName: 'Halcyon', berth: 'Quai 3' };
-    const overdue = await world.createDelivery(day.riviera, 'aurora', overrides);
-    await world.recordFailedAttempt(overdue, 'recipient_absent');
-    await world.sendMessage(day.aurora, 'crew', 'Please use the port side.');
-    await world.sendMessage(day.aurora, 'seller', 'Bring the cool box back.');
+    const overdue = await fixture.createDelivery(day.riviera, 'aurora', overrides);
+    await fixture.recordFailedAttempt(overdue, 'recipient_absent');
+    await fixture.sendMessage(day.aurora, 'crew', 'Please use the port side.');
+    await fixture.sendMessage(day.aurora, 'seller', 'Bring the cool box back.');
   },
   drive: ({ t, waitForText }) => waitForText(t('deliveries:unreadMessages', { count: 2 })),
 });
 
 defineScene('offline with an unsent proof', {
-  async prepareData({ world, day }) {
-    await world.cancelDelivery(day.ladyMarlin);
+  async prepareData({ fixture, day }) {
+    await fixture.cancelDelivery(day.ladyMarlin);
   },
   async drive(context) {
     await context.waitForText(context.day.aurora.yachtName);
@@ -60,9 +60,9 @@ defineScene('offline with an unsent proof', {
 });
 
 defineScene('all done today', {
-  async prepareData({ world, day }) {
+  async prepareData({ fixture, day }) {
     for (const delivery of [day.aurora, day.blueHorizon, day.ladyMarlin]) {
-      await world.recordProof(delivery);
+      await fixture.recordProof(delivery);
     }
   },
   drive: ({ t, waitForText }) => waitForText(t('deliveries:list.allDone')),

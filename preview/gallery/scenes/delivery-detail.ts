@@ -26,7 +26,7 @@ defineScene('assigned', {
 });
 
 defineScene('en route', {
-  prepareData: ({ world, day }) => world.sendMessage(day.aurora, 'crew', 'Use the port side.'),
+  prepareData: ({ fixture, day }) => fixture.sendMessage(day.aurora, 'crew', 'Use the port side.'),
   async drive(context) {
     await showAurora(context, 'Wild sea bass');
     await startTripOnCurrentScreen(context, context.day.aurora);
@@ -54,17 +54,17 @@ defineScene('proof pending', {
 });
 
 defineScene('proof sent', {
-  prepareData: ({ world, day }) => world.recordProof(day.aurora),
+  prepareData: ({ fixture, day }) => fixture.recordProof(day.aurora),
   drive: (context) => showAurora(context, context.t('deliveries:detail.signedOrder')),
 });
 
 defineScene('proof sent without its photo', {
-  prepareData: ({ world, day }) => world.recordProofWithoutPhoto(day.aurora),
+  prepareData: ({ fixture, day }) => fixture.recordProofWithoutPhoto(day.aurora),
   drive: (context) => showAurora(context, context.t('deliveries:proof.noPhoto')),
 });
 
 defineScene('enlarged photo', {
-  prepareData: ({ world, day }) => world.recordProof(day.aurora),
+  prepareData: ({ fixture, day }) => fixture.recordProof(day.aurora),
   async drive(context) {
     await openDelivery(context, context.day.aurora);
     await context.tap(context.t('deliveries:proof.photo'));
@@ -73,13 +73,13 @@ defineScene('enlarged photo', {
 });
 
 defineScene('lines as signed', {
-  prepareData({ world, day }) {
+  prepareData({ fixture, day }) {
     const lines = day.aurora.orderLines
       .map(createProofLine)
       .map((line) =>
         line.unit === 'btl' ? { ...line, deliveredQuantity: 5, reason: 'damaged' as const } : line,
       );
-    return world.recordProof(day.aurora, { lines });
+    return fixture.recordProof(day.aurora, { lines });
   },
   async drive(context) {
     await showAurora(context, context.t('deliveries:detail.signedOrder'));
@@ -99,37 +99,41 @@ defineScene('proof failed', {
 });
 
 defineScene('cancelled', {
-  prepareData: ({ world, day }) => world.cancelDelivery(day.aurora),
+  prepareData: ({ fixture, day }) => fixture.cancelDelivery(day.aurora),
   drive: (context) => showAurora(context, context.t('deliveries:outcome.cancelled')),
 });
 
 defineScene('handed over after cancellation', {
-  async prepareData({ world, day }) {
-    await world.cancelDelivery(day.aurora);
-    await world.recordProof(day.aurora);
+  async prepareData({ fixture, day }) {
+    await fixture.cancelDelivery(day.aurora);
+    await fixture.recordProof(day.aurora);
   },
   drive: (context) => showAurora(context, context.t('deliveries:detail.signedOrder')),
 });
 
 defineScene('after a failed attempt', {
-  prepareData: ({ world, day }) =>
-    world.recordFailedAttempt(day.aurora, 'recipient_absent', 'Rang twice. The passerelle was up.'),
+  prepareData: ({ fixture, day }) =>
+    fixture.recordFailedAttempt(
+      day.aurora,
+      'recipient_absent',
+      'Rang twice. The passerelle was up.',
+    ),
   drive: (context) => showAurora(context, 'Rang twice'),
 });
 
 defineScene('berth changed', {
-  prepareData: ({ world, day }) =>
-    world.updateDelivery(day.aurora, { berth: 'C4', berthLat: 43.5864, berthLng: 7.1296 }),
+  prepareData: ({ fixture, day }) =>
+    fixture.updateDelivery(day.aurora, { berth: 'C4', berthLat: 43.5864, berthLng: 7.1296 }),
   drive: (context) => showAurora(context, context.t('deliveries:changes.acknowledge')),
 });
 
 defineScene('changed to a tender, with a new window and lines', {
-  prepareData: ({ world, day }) =>
-    world.updateDelivery(day.aurora, {
+  prepareData: ({ fixture, day }) =>
+    fixture.updateDelivery(day.aurora, {
       handoverType: 'tender',
       berth: 'Fuel dock',
-      windowStart: world.getTime('11:00'),
-      windowEnd: world.getTime('11:30'),
+      windowStart: fixture.getTime('11:00'),
+      windowEnd: fixture.getTime('11:30'),
       orderLines: day.aurora.orderLines.slice(0, 3),
     }),
   drive: (context) => showAurora(context, context.t('deliveries:changes.acknowledge')),
@@ -154,7 +158,7 @@ defineScene('call', {
 
 defineScene('200 order lines with long notes', {
   async drive(context) {
-    const { world, day, page, waitForText } = context;
+    const { fixture, day, page, waitForText } = context;
     const note =
       'Pack apart from the fish, label for the crew mess, and keep below 4°C until aboard.';
     const orderLines = Array.from({ length: 40 }, (_, index) =>
@@ -165,7 +169,7 @@ defineScene('200 order lines with long notes', {
       })),
     ).flat();
     const overrides = { orderRef: 'RP-2050', orderLines };
-    await openDelivery(context, await world.createDelivery(day.riviera, 'aurora', overrides));
+    await openDelivery(context, await fixture.createDelivery(day.riviera, 'aurora', overrides));
     await waitForText(note);
     await page.mouse.move(200, 400);
     await page.mouse.wheel(0, 380);

@@ -12,8 +12,8 @@ defineScene('complete', {
 });
 
 defineScene('profile missing', {
-  prepareData: ({ world }) =>
-    world.driverApi(routes.updateDriver, { body: { displayName: '', numberPlate: null } }),
+  prepareData: ({ fixture }) =>
+    fixture.driverApi(routes.updateDriver, { body: { displayName: '', numberPlate: null } }),
   async drive(context) {
     await openDelivery(context, context.day.aurora, '/gate-card');
     await context.waitForText(context.t('deliveries:gateCard.editProfile'));

@@ -64,14 +64,14 @@ defineScene('line discrepancies', {
 });
 
 defineScene('search in 1,000 lines', {
-  async prepareData({ world, day }) {
+  async prepareData({ fixture, day }) {
     const orderLines = Array.from({ length: 1000 }, (_, index) => ({
       name: `Côtes de Provence rosé, magnum in a wooden presentation case, lot ${index + 1}`,
       quantity: 12,
       unit: 'btl',
     }));
-    await world.updateDelivery(day.aurora, { orderLines });
-    await world.driverApi(routes.startTrip, {
+    await fixture.updateDelivery(day.aurora, { orderLines });
+    await fixture.driverApi(routes.startTrip, {
       body: {
         id: crypto.randomUUID(),
         deliveryId: day.aurora.id,
@@ -113,7 +113,7 @@ defineScene('save failed', {
   async drive(context) {
     await openSignatureStep(context);
     await signOnPad(context);
-    await context.phone.useDevice((device) => device.keyValueStorage.setFailingWrites(true));
+    await context.phone.evaluateOnDevice((device) => device.keyValueStorage.setFailingWrites(true));
     await context.tap(context.t('handover:signature.confirm'));
     await context.waitForText(context.t('handover:saveFailed.title'));
   },

@@ -16,7 +16,7 @@ async function openWithWaitingItems(context: SceneContext) {
 
 async function openProfile(context: SceneContext) {
   await openSettings(context);
-  await context.tap(context.world.driver.email);
+  await context.tap(context.fixture.driver.email);
   await context.waitForText(context.t('settings:profile.visibility'));
 }
 

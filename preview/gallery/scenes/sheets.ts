@@ -68,7 +68,7 @@ defineScene('trip start not saved', {
     const { day, phone, t, tap, waitForText } = context;
     await phone.openPath(`/deliveries/${day.aurora.id}`);
     await waitForText(t('deliveries:detail.startTrip'));
-    await phone.useDevice((device) => device.keyValueStorage.setFailingWrites(true));
+    await phone.evaluateOnDevice((device) => device.keyValueStorage.setFailingWrites(true));
     await tap(t('deliveries:detail.startTrip'));
     await waitForText(t('trip:saveFailed.start'));
   },
@@ -85,7 +85,7 @@ defineScene('discard draft', {
 defineScene('cancelled during Hand over', {
   async drive(context) {
     await openNameStep(context);
-    await context.world.cancelDelivery(context.day.aurora);
+    await context.fixture.cancelDelivery(context.day.aurora);
     await context.waitForText(context.t('handover:cancelled.title'));
   },
 });

@@ -10,7 +10,7 @@ async function submitEmail({ page, t, tap }: SceneContext, email: string) {
 }
 
 async function enterCode(context: SceneContext, code: string) {
-  await submitEmail(context, context.world.driver.email);
+  await submitEmail(context, context.fixture.driver.email);
   await context.page.getByLabel(context.t('auth:code'), { exact: true }).fill(code);
 }
 
@@ -80,7 +80,7 @@ defineScene('session expired with unsent work', {
   async drive(context) {
     await context.waitForText(context.day.aurora.yachtName);
     await queueWorkOffline(context);
-    await context.world.revokePhoneSession();
+    await context.fixture.revokePhoneSession();
     await context.phone.setState({ isAirplaneModeOn: false });
     await context.waitForText(context.t('auth:expired.title'));
   },

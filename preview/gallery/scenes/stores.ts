@@ -1,21 +1,23 @@
 import { routes } from '@yacht-delivery/contract';
-import type { World } from '../../automation/create-world.ts';
+import type { Fixture } from '../../automation/create-fixture.ts';
 import { defineScene, type SceneContext } from '../define-scene.ts';
 import { failRequests, stallRequests } from '../intercept-requests.ts';
 
-async function createRequest(world: World) {
-  const seller = await world.createSeller('Yacht Linen Co.');
-  const link = await world.driverApi(routes.requestLink, { body: { storeCode: seller.storeCode } });
+async function createRequest(fixture: Fixture) {
+  const seller = await fixture.createSeller('Yacht Linen Co.');
+  const link = await fixture.driverApi(routes.requestLink, {
+    body: { storeCode: seller.storeCode },
+  });
   return { seller, link };
 }
 
-async function createInviteAndRequest({ world }: { world: World }) {
-  await world.inviteDriver(await world.createSeller('Marché Flowers'));
-  await createRequest(world);
+async function createInviteAndRequest({ fixture }: { fixture: Fixture }) {
+  await fixture.inviteDriver(await fixture.createSeller('Marché Flowers'));
+  await createRequest(fixture);
 }
 
-async function createDeclinedRequest({ world }: { world: World }) {
-  const { seller, link } = await createRequest(world);
+async function createDeclinedRequest({ fixture }: { fixture: Fixture }) {
+  const { seller, link } = await createRequest(fixture);
   await seller.api(routes.updateLink, { params: { id: link.id }, body: { status: 'declined' } });
 }
 
@@ -78,7 +80,7 @@ defineScene('unknown store', {
 defineScene('already requested', {
   isEmpty: true,
   async drive(context) {
-    const { storeCode } = await context.world.createSeller('Yacht Linen Co.');
+    const { storeCode } = await context.fixture.createSeller('Yacht Linen Co.');
     await submitRequest(context, storeCode);
     await context.waitForText(context.t('stores:status.pending'));
     await submitRequest(context, storeCode);

@@ -23,7 +23,7 @@ function defineTripScene(
 
 defineScene('sharing', {
   isMain: true,
-  prepareData: ({ world, day }) => world.sendMessage(day.aurora, 'crew', 'Port side, please.'),
+  prepareData: ({ fixture, day }) => fixture.sendMessage(day.aurora, 'crew', 'Port side, please.'),
   async drive(context) {
     await startTrip(context);
     await context.waitForText(context.t('trip:sharing.sharing'));
@@ -76,8 +76,8 @@ defineScene('while using only', {
 });
 
 defineScene('started on another phone', {
-  prepareData: ({ world, day }) =>
-    world.driverApi(routes.startTrip, {
+  prepareData: ({ fixture, day }) =>
+    fixture.driverApi(routes.startTrip, {
       body: {
         id: crypto.randomUUID(),
         deliveryId: day.aurora.id,
@@ -105,8 +105,8 @@ defineScene('open for 2 hours', {
 });
 
 defineScene('tender with an ETA', {
-  prepareData: ({ world, day }) =>
-    world.updateDelivery(day.aurora, { handoverType: 'tender', berth: 'Quai 3' }),
+  prepareData: ({ fixture, day }) =>
+    fixture.updateDelivery(day.aurora, { handoverType: 'tender', berth: 'Quai 3' }),
   async drive(context) {
     const { t, tap, waitForText } = context;
     await startTrip(context);
@@ -119,9 +119,9 @@ defineScene('tender with an ETA', {
 
 defineScene('berth changed', {
   async drive(context) {
-    const { world, day, t, waitForText } = context;
+    const { fixture, day, t, waitForText } = context;
     await startTrip(context);
-    await world.updateDelivery(day.aurora, { berth: 'C7', berthLat: 43.5862, berthLng: 7.1292 });
+    await fixture.updateDelivery(day.aurora, { berth: 'C7', berthLat: 43.5862, berthLng: 7.1292 });
     await waitForText(t('trip:sharing.sharing'));
     await waitForText(t('deliveries:changes.acknowledge'));
   },
@@ -138,7 +138,7 @@ defineScene('panel collapsed', {
 defineScene('cancelled during the trip', {
   async drive(context) {
     await startTrip(context);
-    await context.world.cancelDelivery(context.day.aurora);
+    await context.fixture.cancelDelivery(context.day.aurora);
     await context.waitForText(context.t('trip:cancelled.leave'));
   },
 });

@@ -1,17 +1,16 @@
-import { createSignatureStrokes } from '../../automation/signature.ts';
+import { createSampleSignature } from '../../automation/signature.ts';
 import type { SceneContext } from '../define-scene.ts';
-
-const SIGNATURE_SIZE = { width: 358, height: 300 };
 
 /** Queues a message and a proof for Aurora through the app's commands, without their screens. */
 export function queueWork({ page, day }: SceneContext) {
-  const signature = { ...SIGNATURE_SIZE, strokes: createSignatureStrokes(SIGNATURE_SIZE) };
+  const signature = createSampleSignature();
   return page.evaluate(
     async ({ id, signature }) => {
       const session = window.phone.runtime.session.get();
       if (session.status !== 'signedIn') throw new Error(`session.status is ${session.status}`);
       const { account } = session;
       const canvas = new OffscreenCanvas(16, 12);
+      // convertToBlob rejects on a canvas that has no context.
       canvas.getContext('2d');
       const photo = await canvas.convertToBlob({ type: 'image/jpeg' });
       const photoBytes = new Uint8Array(await photo.arrayBuffer());

@@ -2,7 +2,8 @@ import type { Delivery } from '@yacht-delivery/contract';
 import type { Phone } from '../phone/create-phone.ts';
 import { DrivingCard } from './driving-card.tsx';
 import { NotificationsCard } from './notifications-card.tsx';
-import { OpenedUrlsCard, PermissionsCard, SystemCard } from './phone-settings-cards.tsx';
+import { OpenedUrlsCard } from './opened-urls-card.tsx';
+import { PermissionsCard, SystemCard } from './phone-settings-cards.tsx';
 import { usePushDelivery } from './use-notifications.ts';
 
 export function DeviceControls({ phone, destination }: { phone: Phone; destination?: Delivery }) {

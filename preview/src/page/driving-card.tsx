@@ -2,23 +2,18 @@ import type { Delivery } from '@yacht-delivery/contract';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Square from 'lucide-react-native/icons/square';
 import { useStore } from 'zustand';
-import type { Coordinates } from '../../../mobile/src/device/location.ts';
+import { getBerthPoint, getDistanceM } from '../../../mobile/src/sync/geometry.ts';
 import { Button } from '../components/button.tsx';
 import { Card } from '../components/card.tsx';
 import { Switch } from '../components/controls.tsx';
 import { planRoute, START_POSITION } from '../map/driving-route.ts';
-import { getDistance, projectCoordinates } from '../map/projection.ts';
 import type { Phone } from '../phone/create-phone.ts';
 
 const SPEED_MPS = 30;
 
-function getDistanceM(from: Coordinates, to: Coordinates): number {
-  return getDistance(projectCoordinates(from), projectCoordinates(to));
-}
-
 export function DrivingCard({ phone: { store }, delivery }: { phone: Phone; delivery?: Delivery }) {
   const { position, remainingRoute, isAirplaneModeOn, isAppActive } = useStore(store);
-  const berth = delivery && { lat: delivery.berthLat, lng: delivery.berthLng };
+  const berth = delivery && getBerthPoint(delivery);
   const route = berth ? planRoute(berth, SPEED_MPS) : [];
   // A phone that is not on the route restarts it from the town.
   const routeIndex = route.findIndex((step) => getDistanceM(step, position) < 1);

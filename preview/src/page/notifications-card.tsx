@@ -4,7 +4,7 @@ import type { Phone } from '../phone/create-phone.ts';
 import { formatTime } from '../simulators/labels.ts';
 import { tapNotification, useNotifications, type PhoneNotification } from './use-notifications.ts';
 
-function describeDelivery({ kind, isDelivered, timeMs }: PhoneNotification, timeZone: string) {
+function describeStatus({ kind, isDelivered, timeMs }: PhoneNotification, timeZone: string) {
   if (isDelivered) return `${kind} · ${formatTime(timeMs, timeZone)}`;
   return kind === 'Push'
     ? 'Push · waits for signal'
@@ -29,7 +29,7 @@ export function NotificationsCard({ phone }: { phone: Phone }) {
               <span className="grow">
                 <b>{notification.title}</b>
                 <span>{notification.body}</span>
-                <span className="muted">{describeDelivery(notification, timeZone)}</span>
+                <span className="muted">{describeStatus(notification, timeZone)}</span>
               </span>
             </button>
           </li>

@@ -5,6 +5,7 @@ import Sailboat from 'lucide-react-native/icons/sailboat';
 import { useRef } from 'react';
 import { useColorScheme } from 'react-native';
 import type { MapHandle } from '../../../mobile/src/device/views.ts';
+import { getBerthPoint, getGatePoint } from '../../../mobile/src/sync/geometry.ts';
 import { Button } from '../components/button.tsx';
 import { Column } from '../components/column.tsx';
 import { ErrorNotice } from '../components/error-notice.tsx';
@@ -15,19 +16,15 @@ import { DeliveryCard } from './delivery-card.tsx';
 import { RealtimeSubscription } from './realtime-subscription.tsx';
 
 function CrewMap({ delivery }: { delivery: Delivery }) {
-  const { berth, berthLat, berthLng, gateLat, gateLng, latestPing } = delivery;
+  const gatePoint = getGatePoint(delivery);
   const mapRef = useRef<MapHandle>(null);
   return (
     <div className="crew-map">
       <FakeMapView
         ref={mapRef}
-        berth={{ label: berth, lat: berthLat, lng: berthLng }}
-        gate={
-          gateLat === null || gateLng === null
-            ? null
-            : { label: 'Gate', lat: gateLat, lng: gateLng }
-        }
-        driver={latestPing}
+        berth={{ label: delivery.berth, ...getBerthPoint(delivery) }}
+        gate={gatePoint && { label: 'Gate', ...gatePoint }}
+        driver={delivery.latestPing}
         padding={{ top: 0, bottom: 0 }}
         colorScheme={useColorScheme() === 'dark' ? 'dark' : 'light'}
         onLoad={() => undefined}

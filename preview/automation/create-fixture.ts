@@ -1,97 +1,27 @@
 import {
-  createApiClient,
   routes,
   type ApiClient,
   type Delivery,
   type DeliveryCreation,
   type DeliveryUpdate,
-  type FailureReason,
-  type ProofSubmission,
   type SellerWithApiKey,
 } from '@yacht-delivery/contract';
 import { randomInt, randomUUID } from 'node:crypto';
-import sharp from 'sharp';
 import { devRoutes } from '../../server/dev/dev-route-definitions.ts';
-import { SCENE_SVG } from '../src/camera/quay-scene.ts';
-import { getServerUrl } from './environment.ts';
+import { createClient, createSession } from './api.ts';
+import { createDriverActions } from './driver-actions.ts';
 import { createMorningClock } from './local-time.ts';
 import { getSampleDelivery, LONG_NAMES, type SampleName } from './sample-data.ts';
-import { createSignatureStrokes } from './signature.ts';
 
-export type World = Awaited<ReturnType<typeof createWorld>>;
+export type Fixture = Awaited<ReturnType<typeof createFixture>>;
 export type Seller = SellerWithApiKey & { api: ApiClient };
-
-const SIGNATURE_SIZE = { width: 358, height: 300 };
-
-function createClient(token?: string): ApiClient {
-  return createApiClient({ apiUrl: getServerUrl('EXPO_PUBLIC_API_URL'), token, fetch });
-}
 
 function createEmail(prefix: string): string {
   return `${prefix}${randomInt(36 ** 5).toString(36)}@example.com`;
 }
 
-async function readLoginCode(email: string): Promise<string> {
-  const { items } = await createClient()(devRoutes.listMail, { query: { to: email } });
-  const loginCode = items.find((mail) => mail.loginCode)?.loginCode;
-  if (!loginCode) throw new Error(`No login code was mailed to ${email}`);
-  return loginCode;
-}
-
-export async function requestLoginCode(email: string): Promise<string> {
-  await createClient()(routes.requestLoginCode, { body: { email } });
-  return readLoginCode(email);
-}
-
-/** Revokes the driver's previous session, including the phone's. */
-async function createSession(email: string) {
-  const code = await requestLoginCode(email);
-  return createClient()(routes.createSession, { body: { email, code } });
-}
-
-/** What the driver did earlier. Signing in on the phone revokes the session that these use. */
-function createDriverActions(api: ApiClient) {
-  /** Resolves to the proof's id. */
-  async function recordProofWithoutPhoto(
-    { id }: Delivery,
-    overrides: Partial<ProofSubmission> = {},
-  ) {
-    const body = {
-      id: randomUUID(),
-      signedName: 'A. Lindqvist',
-      signature: { ...SIGNATURE_SIZE, strokes: createSignatureStrokes(SIGNATURE_SIZE) },
-      capturedAt: new Date().toISOString(),
-      ...overrides,
-    };
-    await api(routes.submitProof, { params: { id }, body });
-    return body.id;
-  }
-
-  return {
-    async recordFailedAttempt(
-      { id: deliveryId }: Delivery,
-      failureReason: FailureReason,
-      note?: string,
-    ) {
-      const id = randomUUID();
-      const startedAt = new Date(Date.now() - 20 * 60_000).toISOString();
-      await api(routes.startTrip, { body: { id, deliveryId, startedAt } });
-      const endedAt = new Date().toISOString();
-      const body = { endedAt, endReason: 'failed', failureReason, note } as const;
-      return api(routes.endTrip, { params: { id }, body });
-    },
-    recordProofWithoutPhoto,
-    async recordProof(delivery: Delivery, overrides: Partial<ProofSubmission> = {}) {
-      const proofId = await recordProofWithoutPhoto(delivery, overrides);
-      const photo = await sharp(Buffer.from(SCENE_SVG)).resize(600).jpeg().toBuffer();
-      const input = { params: { id: delivery.id }, query: { proofId } };
-      return api(routes.uploadProofPhoto, { ...input, body: new Uint8Array(photo) });
-    },
-  };
-}
-
 /** A new driver, and the means to give it sellers and deliveries through the public API. */
-export async function createWorld({ hasLongNames = false } = {}) {
+export async function createFixture({ hasLongNames = false } = {}) {
   const clock = createMorningClock();
   const { marketplaceApiKey } = await createClient()(devRoutes.getCredentials, {});
   const { driver, accessToken } = await createSession(createEmail('marco'));
@@ -100,7 +30,7 @@ export async function createWorld({ hasLongNames = false } = {}) {
 
   function getSellerApi({ sellerId }: Delivery): ApiClient {
     const seller = sellersById.get(sellerId);
-    if (!seller) throw new Error(`sellerId ${sellerId} belongs to another world`);
+    if (!seller) throw new Error(`sellerId ${sellerId} belongs to another fixture`);
     return seller.api;
   }
 
@@ -121,7 +51,6 @@ export async function createWorld({ hasLongNames = false } = {}) {
     ...createDriverActions(driverApi),
     driver,
     driverApi,
-    getSellerApi,
     createSeller,
     inviteDriver,
     revokePhoneSession: () => createSession(driver.email),
