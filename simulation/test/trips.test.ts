@@ -134,6 +134,18 @@ describe('during a trip', () => {
     expect(device.location.isStarted()).toBe(false);
   });
 
+  test('starting again after 12 hours begins a new trip', async ({ world, phone, delivery }) => {
+    world.skipTime(13 * HOUR_MS);
+
+    await phone.account.startTrip(delivery.id, { shouldPauseOpenTrip: true });
+    await world.runNetwork();
+
+    expect((await delivery.read()).trips).toMatchObject([
+      { endReason: 'timeout' },
+      { endedAt: null },
+    ]);
+  });
+
   test("an offline handover replaces the server's timeout", async ({
     world,
     phone,

@@ -1,5 +1,6 @@
 import {
   findOpenTrip,
+  getTripDeadlineMs,
   isFinalState,
   tripEndSchema,
   type FailureReason,
@@ -56,8 +57,12 @@ export function createTripCommands(dependencies: TripCommandDependencies) {
   async function startTrip(deliveryId: string, shouldPause: boolean): Promise<StartTripResult> {
     const delivery = deliveries.get().get(deliveryId);
     if (!delivery || isFinalState(delivery.state)) return 'unavailable';
-    const localTripId = localTrip.get()?.tripId;
-    if (localTripId && findOpenTripId(deliveryId) === localTripId) return 'started';
+    const openTrip = findOpenTrip(delivery);
+    const isRunning =
+      openTrip !== undefined &&
+      openTrip.id === localTrip.get()?.tripId &&
+      serverClock.getTimeMs() < getTripDeadlineMs(openTrip);
+    if (isRunning) return 'started';
 
     const enRouteDeliveries = [...deliveries.get().values()].filter((view) => view.sharingActive);
     if (enRouteDeliveries.length > 0 && !shouldPause) return 'tripInProgress';
