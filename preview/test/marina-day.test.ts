@@ -144,7 +144,7 @@ test('keeps the failed attempt beside the proof of the second attempt', async ()
   await expectBothToShow('Ponente', /Delivered.*Nobody aboard/);
 });
 
-test('records both a cancellation and the offline handover that it crossed', async () => {
+test('records both a cancellation and a concurrent offline handover', async () => {
   const { app, device, seller } = preview;
   await startDelivery('Cave du Port', 'Levante');
   await device.setAirplaneMode(true);

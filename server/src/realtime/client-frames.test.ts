@@ -24,7 +24,7 @@ test('echoes every heartbeat of a burst', async () => {
   await expect.poll(() => client.getFrames('heartbeat').length).toBe(100);
 });
 
-test('handles a subscribe frame sent right behind the authenticate frame', async () => {
+test('handles a subscribe frame sent immediately after the authenticate frame', async () => {
   const seller = await createSeller(server);
   const client = await openSocket(server.url);
   client.send({ type: 'authenticate', token: seller.apiKey });

@@ -138,7 +138,7 @@ test("a removed driver's subscription lasts until the trip ends", async () => {
   ]);
 });
 
-test('a removed driver hears of a trip that was started offline', async () => {
+test('a removed driver is notified of a trip that was started offline', async () => {
   const { delivery, sockets, removeLink, startTrip } = await createSubscribedScenario();
   await removeLink();
   await startTrip();

@@ -31,14 +31,14 @@ function createSubscribedHub() {
   return { hub, socket, dispatchPing };
 }
 
-test('drops a ping that a newer one overtook', () => {
+test('drops a ping that arrives after a newer one', () => {
   const { socket, dispatchPing } = createSubscribedHub();
   dispatchPing(0);
   dispatchPing(-1);
   expect(socket.send).toHaveBeenCalledOnce();
 });
 
-test("drops a ping that its trip's end overtook", () => {
+test("drops a ping that arrives after its trip's end", () => {
   const { hub, socket, dispatchPing } = createSubscribedHub();
   hub.dispatch({ kind: 'tripEnd', tripId: 'trip' });
   dispatchPing();

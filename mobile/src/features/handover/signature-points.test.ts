@@ -22,7 +22,7 @@ test('scales a touch after the pad has shrunk to half its height', () => {
   expect(convertTouch({ x: 100, y: 50 }, smallerPadSize, PAD_SIZE)).toEqual({ x: 50, y: 100 });
 });
 
-test('skips a point within the tremor of the previous one', () => {
+test('skips a point that is too close to the previous one', () => {
   const stroke = [{ x: 10, y: 10 }];
 
   expect(appendPoint(stroke, { x: 10.5, y: 11 }, 100)).toBe(stroke);

@@ -5,7 +5,7 @@ import {
   type SignatureStroke,
 } from '@yacht-delivery/contract';
 
-/** Closer points are the tremor of a resting finger. They would let a tap pass as a signature. */
+/** Closer points are jitter from a resting finger. They would let a tap pass as a signature. */
 const MIN_POINT_DISTANCE = 1.5;
 
 export interface Size {
