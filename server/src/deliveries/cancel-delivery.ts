@@ -12,9 +12,10 @@ export async function cancelDelivery(context: TransactionContext, delivery: Deli
   assertOpen(delivery);
   const { transaction, now } = context;
 
-  const trip = await findLatestTrip(transaction, delivery.id);
-  if (trip?.endedAt === null) {
-    await closeTrip(context, delivery, trip, { endedAt: now, endReason: 'cancelled' });
+  const openTrip =
+    delivery.state === 'en_route' && (await findLatestTrip(transaction, delivery.id));
+  if (openTrip) {
+    await closeTrip(context, delivery, openTrip, { endedAt: now, endReason: 'cancelled' });
   }
   await saveDelivery(context, delivery, {
     state: getNextDeliveryState(delivery.state, 'cancel'),
