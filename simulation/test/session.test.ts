@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 import { MINUTE_MS } from '../../server/src/time.ts';
 import { createEmail } from '../../server/test/factories.ts';
 import { test } from './support/fixtures.ts';
+import { NETWORK_FAULTS, restrictFault } from './support/network-faults.ts';
 import { flushPromises } from './support/transport.ts';
 
 function listAccountData({ phone: { device }, driverId }) {
@@ -166,6 +167,20 @@ test('a response that arrives after sign-out stores nothing', async ({
   await phone.runtime.signOut();
   await world.runNetwork();
 
+  expect(listAccountData(world)).toEqual([]);
+});
+
+test('deleting the account erases its data when the response is lost', async ({
+  world,
+  phone,
+  device,
+}) => {
+  device.network.setInterceptor(restrictFault('/driver', NETWORK_FAULTS.lostResponse));
+
+  await world.resolveOnline(phone.runtime.deleteAccount());
+  await world.advanceTime(15_000);
+
+  expect(phone.session).toEqual({ status: 'signedOut', expiredSession: null });
   expect(listAccountData(world)).toEqual([]);
 });
 

@@ -27,11 +27,13 @@ export function createSessionManager({ httpClient, loadSettings, ...shared }: Se
   const mutex = new Mutex();
   let current: OpenAccount | undefined;
   let accountController: AbortController | undefined;
+  /** The account whose deletion was requested and not answered, so the server may have done it. */
+  let accountInDeletion: OpenAccount | undefined;
   runtimeSignal.addEventListener('abort', () => accountController?.abort());
 
   const sendRevocation = () => tokens.sendRevocation().catch(reportError);
 
-  async function activateAccount({ driverId, email }: SessionRecord, newSession?: Session) {
+  async function activateAccount({ driverId }: SessionRecord, newSession?: Session) {
     accountController?.abort();
     if (runtimeSignal.aborted) return;
     accountController = new AbortController();
@@ -48,7 +50,7 @@ export function createSessionManager({ httpClient, loadSettings, ...shared }: Se
     };
     const environment = { ...shared, driverId, client, signal, reportError: reportAccountError };
     current = await openAccount(environment, newSession?.driver);
-    state.set({ status: 'signedIn', email, isNewSignIn: !!newSession, account: current.account });
+    state.set({ status: 'signedIn', account: current.account });
   }
 
   async function closeAccount(): Promise<void> {
@@ -68,6 +70,8 @@ export function createSessionManager({ httpClient, loadSettings, ...shared }: Se
     const sessionRecord = record.get();
     if (accountSignal.aborted || !current || !sessionRecord) return;
     const unsentCount = current.account.outboxSummary.get().totalCount;
+    // The refusal can have another cause, so unsent work is never erased on a guess.
+    if (current === accountInDeletion && unsentCount === 0) return signOut();
     await closeAccount();
     await record.publish({ ...sessionRecord, status: 'expired', unsentCount }).catch(reportError);
     publishSignedOut();
@@ -141,7 +145,9 @@ export function createSessionManager({ httpClient, loadSettings, ...shared }: Se
   }
 
   async function deleteAccount(): Promise<ApiResult<unknown>> {
+    accountInDeletion = current;
     const result = (await current?.deleteOnServer()) ?? ACCEPTED;
+    if (result.outcome === 'rejected') accountInDeletion = undefined;
     if (result.outcome === 'accepted') await mutex.runExclusive(signOut);
     return result;
   }

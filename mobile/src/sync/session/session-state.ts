@@ -7,7 +7,7 @@ export type SessionState =
   /** Storage could not be read. Nothing was changed, and `start` tries again. */
   | { status: 'unavailable' }
   | { status: 'signedOut'; expiredSession: { email: string; unsentCount: number } | null }
-  | { status: 'signedIn'; email: string; isNewSignIn: boolean; account: Account };
+  | { status: 'signedIn'; account: Account };
 
 /**
  * Names the account that the app opens at launch. It is also the install marker: the keychain
