@@ -39,16 +39,16 @@ describe('while every request hangs', () => {
 });
 
 describe('responses', () => {
-  test('duplicate_client_id counts as sent', async ({ world, phone, device, delivery }) => {
+  test('duplicate_client_id counts as sent', async ({ harness, phone, device, delivery }) => {
     device.appState.setActive(false);
     device.network.setInterceptor(NETWORK_FAULTS.lostResponse);
     await phone.account.sendMessage(delivery.id, 'At gate B');
-    await world.runNetwork();
+    await harness.runNetwork();
     device.network.setInterceptor(null);
 
-    await world.advanceTime(5000);
+    await harness.advanceTime(5000);
 
-    expect(world.transport.exchanges.map(({ status }) => status)).toContain(409);
+    expect(harness.transport.exchanges.map(({ status }) => status)).toContain(409);
     expect(phone.getItems()).toEqual([]);
     expect([...phone.account.messageChunks.get().values()]).toMatchObject([
       [{ body: 'At gate B' }],
@@ -56,7 +56,7 @@ describe('responses', () => {
   });
 
   test('a Wi-Fi login page does not acknowledge a proof', async ({
-    world,
+    harness,
     phone,
     device,
     delivery,
@@ -64,7 +64,7 @@ describe('responses', () => {
     device.network.setInterceptor(NETWORK_FAULTS.htmlPage);
 
     await phone.handOver(delivery);
-    await world.advanceTime(MINUTE_MS);
+    await harness.advanceTime(MINUTE_MS);
 
     expect(phone.getItems()).toMatchObject([
       { failureCode: null, payload: { isDataAccepted: false } },
@@ -73,28 +73,28 @@ describe('responses', () => {
   });
 
   test('a Wi-Fi login page does not end the session or set the clock', async ({
-    world,
+    harness,
     phone,
     device,
   }) => {
     device.network.setInterceptor(NETWORK_FAULTS.htmlPage);
 
     await phone.restartApp();
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect(phone.session.status).toBe('signedIn');
-    expect(phone.runtime.serverClock.getTimeMs()).toBe(world.server.clock.now());
+    expect(phone.runtime.serverClock.getTimeMs()).toBe(harness.server.clock.now());
   });
 
-  test('an older snapshot does not undo a profile edit', async ({ world, phone }) => {
+  test('an older snapshot does not undo a profile edit', async ({ harness, phone }) => {
     void phone.account.refresh();
-    await world.transport.runTask();
+    await harness.transport.runTask();
     void phone.account.updateProfile({ displayName: 'Marc' });
     // The edit and its response overtake the snapshot's response, which is at index 0.
-    await world.transport.runTask(1);
-    await world.transport.runTask(1);
+    await harness.transport.runTask(1);
+    await harness.transport.runTask(1);
 
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect(phone.account.driver.get().displayName).toBe('Marc');
   });
@@ -102,7 +102,7 @@ describe('responses', () => {
 
 describe('retries', () => {
   test('the socket retries at least every 15 s in the foreground', async ({
-    world,
+    harness,
     phone,
     device,
   }) => {
@@ -113,9 +113,9 @@ describe('retries', () => {
       return { send: vi.fn(), close: vi.fn() };
     });
     await phone.restartApp();
-    await world.runNetwork();
+    await harness.runNetwork();
 
-    for (let elapsedS = 0; elapsedS < 300; elapsedS++) await world.advanceClocks(1000);
+    for (let elapsedS = 0; elapsedS < 300; elapsedS++) await harness.advanceClocks(1000);
 
     const timesMs = [...attemptTimesMs, phone.clock.getTimeMs()];
     const gapsMs = timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
@@ -123,7 +123,7 @@ describe('retries', () => {
   });
 
   test('a proof is sent within a minute when the signal returns with no connectivity event', async ({
-    world,
+    harness,
     phone,
     device,
     delivery,
@@ -131,48 +131,48 @@ describe('retries', () => {
     device.network.setInterceptor(NETWORK_FAULTS.lostRequest);
     await phone.restartApp();
     await phone.handOver(delivery);
-    await world.advanceTime(3 * MINUTE_MS);
+    await harness.advanceTime(3 * MINUTE_MS);
 
     device.network.setInterceptor(null);
-    await world.advanceTime(MINUTE_MS);
+    await harness.advanceTime(MINUTE_MS);
 
     expect(phone.getView(delivery).proofStatus).toBe('sent');
   });
 
   test('Confirm uploads at once when earlier pings are backing off', async ({
-    world,
+    harness,
     phone,
     device,
     delivery,
   }) => {
     await phone.account.startTrip(delivery.id);
     device.network.setInterceptor(restrictFault('/pings/batch', NETWORK_FAULTS.lostRequest));
-    await world.drive(5);
+    await harness.drive(5);
     device.network.setInterceptor(null);
 
     await phone.handOver(delivery);
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect(phone.getView(delivery).proofStatus).toBe('sent');
   });
 });
 
 describe('the proof reminder', () => {
-  test('is scheduled while a proof is pending', async ({ world, phone, device, delivery }) => {
+  test('is scheduled while a proof is pending', async ({ harness, phone, device, delivery }) => {
     device.network.setAirplaneMode(true);
 
     await phone.handOver(delivery);
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect(device.notifications.listScheduled()).toMatchObject([
       { data: { type: 'proof_reminder', deliveryId: delivery.id } },
     ]);
   });
 
-  test('is cancelled when the proof is sent', async ({ world, phone, device, delivery }) => {
+  test('is cancelled when the proof is sent', async ({ harness, phone, device, delivery }) => {
     await phone.handOver(delivery);
 
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect(device.notifications.scheduleLog).toHaveLength(1);
     expect(device.notifications.listScheduled()).toEqual([]);

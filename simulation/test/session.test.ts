@@ -19,75 +19,75 @@ function listSessions({ server, driverId }) {
 }
 
 test('concurrent requests with an expired token share one refresh', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
 }) => {
-  world.skipTime(16 * MINUTE_MS);
+  harness.skipTime(16 * MINUTE_MS);
   device.network.requestLog.length = 0;
 
   await phone.account.sendMessage(delivery.id, 'At gate B');
   await phone.account.startTrip(delivery.id);
-  await world.resolveOnline(phone.account.refresh());
+  await harness.resolveOnline(phone.account.refresh());
 
   expect(device.network.requestLog.filter(({ path }) => path === '/session')).toHaveLength(1);
   expect(phone.getItems()).toEqual([]);
 });
 
 describe('a refused refresh', () => {
-  test.beforeEach(async ({ world, phone, device, delivery }) => {
+  test.beforeEach(async ({ harness, phone, device, delivery }) => {
     await phone.account.startTrip(delivery.id);
-    await world.runNetwork();
+    await harness.runNetwork();
     device.network.setAirplaneMode(true);
     await phone.account.sendMessage(delivery.id, 'At gate B');
-    await world.signInOnOtherPhone();
+    await harness.signInOnOtherPhone();
     device.network.setAirplaneMode(false);
   });
 
-  test('stops tracking', async ({ world, device }) => {
-    await world.runNetwork();
+  test('stops tracking', async ({ harness, device }) => {
+    await harness.runNetwork();
 
     expect(device.location.isStarted()).toBe(false);
   });
 
-  test('leads to Sign-in with the count of unsent items', async ({ world, phone }) => {
-    await world.runNetwork();
+  test('leads to Sign-in with the count of unsent items', async ({ harness, phone }) => {
+    await harness.runNetwork();
 
     expect(phone.session).toMatchObject({
       status: 'signedOut',
-      expiredSession: { email: world.email, unsentCount: 1 },
+      expiredSession: { email: harness.email, unsentCount: 1 },
     });
   });
 
-  test("keeps the outbox for the driver's return", async ({ world, phone, delivery }) => {
-    await world.runNetwork();
+  test("keeps the outbox for the driver's return", async ({ harness, phone, delivery }) => {
+    await harness.runNetwork();
     await phone.restartApp();
 
-    await world.signIn();
+    await harness.signIn();
 
     expect(await delivery.listMessages()).toMatchObject([{ body: 'At gate B' }]);
   });
 
   test('is not followed by tracking at the next sign-in, even if storing the stop failed', async ({
-    world,
+    harness,
     phone,
     device,
   }) => {
     device.keyValueStorage.setFailingWrites((key) => key.endsWith('/localTrip'));
-    await world.runNetwork();
+    await harness.runNetwork();
     device.keyValueStorage.setFailingWrites(false);
 
-    await world.signIn();
+    await harness.signIn();
 
     expect(phone.getTracking()).toBeNull();
   });
 });
 
 describe('signing out', () => {
-  test.beforeEach(async ({ world, phone, device, delivery }) => {
+  test.beforeEach(async ({ harness, phone, device, delivery }) => {
     await phone.account.startTrip(delivery.id);
-    await world.drive(1);
+    await harness.drive(1);
     await phone.fillDraft(delivery);
     device.network.setAirplaneMode(true);
     await phone.account.sendMessage(delivery.id, 'At gate B');
@@ -101,7 +101,7 @@ describe('signing out', () => {
   });
 
   test('offline revokes the session and pauses the trip once the network returns', async ({
-    world,
+    harness,
     phone,
     device,
     delivery,
@@ -110,23 +110,23 @@ describe('signing out', () => {
     await phone.restartApp();
 
     device.network.setAirplaneMode(false);
-    await world.runNetwork();
+    await harness.runNetwork();
 
-    expect(await listSessions(world)).toEqual([]);
+    expect(await listSessions(harness)).toEqual([]);
     expect((await delivery.read()).trips).toMatchObject([{ endReason: 'paused' }]);
     expect([...device.secureStorage.store.keys()]).toEqual([]);
   });
 
-  test("erases the account's keys and photos", async ({ world, phone }) => {
-    expect(listAccountData(world)).not.toEqual([]);
+  test("erases the account's keys and photos", async ({ harness, phone }) => {
+    expect(listAccountData(harness)).not.toEqual([]);
 
     await phone.runtime.signOut();
 
-    expect(listAccountData(world)).toEqual([]);
+    expect(listAccountData(harness)).toEqual([]);
   });
 
   test('is finished by the next launch when the app is killed halfway', async ({
-    world,
+    harness,
     phone,
   }) => {
     phone.setWriteInterceptor((key, write) => {
@@ -136,52 +136,56 @@ describe('signing out', () => {
     void phone.runtime.signOut();
     await flushPromises();
     phone.setWriteInterceptor(null);
-    expect(listAccountData(world)).not.toEqual([]);
+    expect(listAccountData(harness)).not.toEqual([]);
 
     await phone.openApp();
 
     expect(phone.session).toEqual({ status: 'signedOut', expiredSession: null });
-    expect(listAccountData(world)).toEqual([]);
+    expect(listAccountData(harness)).toEqual([]);
   });
 
-  test('is finished by the next sign-in when erasing failed', async ({ world, phone, device }) => {
-    device.keyValueStorage.setFailingWrites((key) => key.includes(world.driverId));
+  test('is finished by the next sign-in when erasing failed', async ({
+    harness,
+    phone,
+    device,
+  }) => {
+    device.keyValueStorage.setFailingWrites((key) => key.includes(harness.driverId));
     await phone.runtime.signOut();
     device.keyValueStorage.setFailingWrites(false);
     device.network.setAirplaneMode(false);
 
-    await world.signIn(createEmail());
+    await harness.signIn(createEmail());
 
-    expect(listAccountData(world)).toEqual([]);
+    expect(listAccountData(harness)).toEqual([]);
   });
 });
 
 test('a response that arrives after sign-out stores nothing', async ({
-  world,
+  harness,
   phone,
   delivery,
 }) => {
   await phone.account.startTrip(delivery.id);
-  await world.transport.runTask();
+  await harness.transport.runTask();
 
   await phone.runtime.signOut();
-  await world.runNetwork();
+  await harness.runNetwork();
 
-  expect(listAccountData(world)).toEqual([]);
+  expect(listAccountData(harness)).toEqual([]);
 });
 
 test('deleting the account erases its data when the response is lost', async ({
-  world,
+  harness,
   phone,
   device,
 }) => {
   device.network.setInterceptor(restrictFault('/driver', NETWORK_FAULTS.lostResponse));
 
-  await world.resolveOnline(phone.runtime.deleteAccount());
-  await world.advanceTime(15_000);
+  await harness.resolveOnline(phone.runtime.deleteAccount());
+  await harness.advanceTime(15_000);
 
   expect(phone.session).toEqual({ status: 'signedOut', expiredSession: null });
-  expect(listAccountData(world)).toEqual([]);
+  expect(listAccountData(harness)).toEqual([]);
 });
 
 test('a reinstalled app clears the token that the keychain kept', async ({ phone, device }) => {
@@ -198,25 +202,25 @@ describe('registration', () => {
   const readDriver = ({ server, driverId }) =>
     server.database.selectFrom('drivers').selectAll().where('id', '=', driverId).executeTakeFirst();
 
-  test('sends the push token after sign-in', async ({ world, device }) => {
+  test('sends the push token after sign-in', async ({ harness, device }) => {
     const pushToken = device.notifications.getCurrentPushToken();
 
-    expect(await readDriver(world)).toMatchObject({ pushToken, pushPlatform: 'ios' });
+    expect(await readDriver(harness)).toMatchObject({ pushToken, pushPlatform: 'ios' });
   });
 
-  test('sends a push token that changed while offline', async ({ world, device }) => {
+  test('sends a push token that changed while offline', async ({ harness, device }) => {
     device.network.setAirplaneMode(true);
     device.notifications.setPushToken('rotated-token');
-    await world.runNetwork();
+    await harness.runNetwork();
 
     device.network.setAirplaneMode(false);
-    await world.runNetwork();
+    await harness.runNetwork();
 
-    expect((await readDriver(world)).pushToken).toBe('rotated-token');
+    expect((await readDriver(harness)).pushToken).toBe('rotated-token');
   });
 
   test('sends the chosen language while the push token stays pending', async ({
-    world,
+    harness,
     phone,
     device,
   }) => {
@@ -224,8 +228,8 @@ describe('registration', () => {
     await phone.restartApp();
 
     await phone.runtime.language.setChoice('fr');
-    await world.runNetwork();
+    await harness.runNetwork();
 
-    expect((await readDriver(world)).locale).toBe('fr');
+    expect((await readDriver(harness)).locale).toBe('fr');
   });
 });

@@ -2,7 +2,7 @@ import { expect, vi } from 'vitest';
 import { test } from './support/fixtures.ts';
 
 test('the app authenticates by frame, subscribes, and sends a heartbeat every 20 s', async ({
-  world,
+  harness,
   phone,
   device,
 }) => {
@@ -20,7 +20,7 @@ test('the app authenticates by frame, subscribes, and sends a heartbeat every 20
   });
 
   await phone.restartApp();
-  await world.advanceTime(45_000);
+  await harness.advanceTime(45_000);
 
   expect(openSocketSpy.mock.lastCall[0]).toMatch(/\/realtime$/);
   expect(sentFrames).toEqual([

@@ -1,5 +1,3 @@
-import { routes } from '@yacht-delivery/contract';
-import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { test } from './support/fixtures.ts';
 import { NETWORK_FAULTS, restrictFault } from './support/network-faults.ts';
@@ -7,33 +5,29 @@ import { NETWORK_FAULTS, restrictFault } from './support/network-faults.ts';
 const BERTH_POSITION = { lat: 43.5871, lng: 7.1284 };
 
 test('a start that is rejected for another open trip stops tracking', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
 }) => {
-  const otherDelivery = await world.assignDelivery();
-  const driver = await world.signInOnOtherPhone();
-  const startedAt = world.server.clock.getTimestamp();
-  await driver.api(routes.startTrip, {
-    body: { id: randomUUID(), deliveryId: otherDelivery.id, startedAt },
-  });
+  const otherDelivery = await harness.assignDelivery();
+  await harness.startTripOnOtherPhone(otherDelivery);
   // Without a snapshot, the phone learns of the other trip only from the rejection.
   device.network.setInterceptor(restrictFault('/sync', NETWORK_FAULTS.lostRequest));
-  await world.signIn();
+  await harness.signIn();
   await phone.account.startTrip(delivery.id);
   expect(device.location.isStarted()).toBe(true);
 
-  await world.runNetwork();
+  await harness.runNetwork();
 
   expect(phone.getView(delivery).rejectedTripStart.code).toBe('trip_in_progress');
   expect(device.location.isStarted()).toBe(false);
 });
 
 describe('arrival', () => {
-  test.beforeEach(async ({ world, phone, delivery }) => {
+  test.beforeEach(async ({ harness, phone, delivery }) => {
     await phone.account.startTrip(delivery.id);
-    await world.runNetwork();
+    await harness.runNetwork();
   });
 
   test('is not marked by an inaccurate fix at the berth', async ({ phone, delivery }) => {
@@ -42,19 +36,19 @@ describe('arrival', () => {
   });
 
   test('is marked offline at the first fix, and only once', async ({
-    world,
+    harness,
     phone,
     device,
     delivery,
   }) => {
     device.network.setAirplaneMode(true);
-    const arrivedAt = world.server.clock.getTimestamp();
+    const arrivedAt = harness.server.clock.getTimestamp();
     await phone.emitFixes(BERTH_POSITION);
-    await world.advanceClocks(15_000);
+    await harness.advanceClocks(15_000);
     await phone.emitFixes(BERTH_POSITION);
 
     device.network.setAirplaneMode(false);
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect((await delivery.read('crew')).trips).toMatchObject([{ arrivedAt }]);
     const requests = device.network.requestLog.filter(({ body }) => /arrivedAt/.test(body));
@@ -64,23 +58,23 @@ describe('arrival', () => {
 
 describe('local notifications', () => {
   test('are not raised for a message or a cancellation that a push announces', async ({
-    world,
+    harness,
     device,
     delivery,
   }) => {
     await delivery.sendMessage('crew', 'Use the port side');
     await delivery.cancel();
-    await world.deliverPushes();
-    await world.runNetwork();
+    await harness.deliverPushes();
+    await harness.runNetwork();
     expect(device.notifications.scheduleLog).toEqual([]);
   });
 
-  test('name no yacht or berth', async ({ world, phone, device, delivery }) => {
+  test('name no yacht or berth', async ({ harness, phone, device, delivery }) => {
     await phone.account.startTrip(delivery.id);
-    await world.runNetwork();
+    await harness.runNetwork();
     device.appState.setActive(false);
     await delivery.cancel();
-    await world.drive(1);
+    await harness.drive(1);
     await phone.handOver(delivery);
 
     const texts = device.notifications.scheduleLog.map(({ title, body }) => `${title} ${body}`);

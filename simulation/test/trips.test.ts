@@ -1,24 +1,14 @@
-import { routes } from '@yacht-delivery/contract';
-import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../server/src/time.ts';
 import { test } from './support/fixtures.ts';
 import { NETWORK_FAULTS } from './support/network-faults.ts';
 import { ROAD_POSITION } from './support/phone.ts';
 
-async function startTripOnOtherPhone(world, delivery) {
-  const driver = await world.signInOnOtherPhone();
-  const startedAt = world.server.clock.getTimestamp();
-  await driver.api(routes.startTrip, {
-    body: { id: randomUUID(), deliveryId: delivery.id, startedAt },
-  });
-}
+test('server data never starts tracking', async ({ harness, phone, device, delivery }) => {
+  await harness.startTripOnOtherPhone(delivery);
+  await harness.runNetwork();
 
-test('server data never starts tracking', async ({ world, phone, device, delivery }) => {
-  await startTripOnOtherPhone(world, delivery);
-  await world.runNetwork();
-
-  await world.signIn();
+  await harness.signIn();
 
   expect(phone.getView(delivery).state).toBe('en_route');
   expect(phone.getTracking()).toBeNull();
@@ -26,77 +16,77 @@ test('server data never starts tracking', async ({ world, phone, device, deliver
 });
 
 test('a replayed pause does not stop the trip that was started after it', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
 }) => {
   await phone.account.startTrip(delivery.id);
-  await world.runNetwork();
+  await harness.runNetwork();
   device.network.setInterceptor(NETWORK_FAULTS.lostResponse);
   await phone.account.pauseTrip(delivery.id);
   await phone.account.startTrip(delivery.id);
-  await world.runNetwork();
+  await harness.runNetwork();
 
   device.network.setInterceptor(null);
-  await world.resolveOnline(phone.account.sendNow());
+  await harness.resolveOnline(phone.account.sendNow());
 
   expect(phone.getTracking().tripId).toBe((await delivery.read()).trips[1].id);
 });
 
 describe('during a trip', () => {
-  test.beforeEach(async ({ world, phone, device, delivery }) => {
+  test.beforeEach(async ({ harness, phone, device, delivery }) => {
     await phone.account.startTrip(delivery.id);
-    await world.drive(1);
+    await harness.drive(1);
     expect(device.location.isStarted()).toBe(true);
   });
 
-  test('a cancellation by socket stops sharing', async ({ world, phone, device, delivery }) => {
+  test('a cancellation by socket stops sharing', async ({ harness, phone, device, delivery }) => {
     await delivery.cancel();
 
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect(phone.getView(delivery).state).toBe('cancelled');
     expect(device.location.isStarted()).toBe(false);
   });
 
   test('a cancellation by socket stops sharing after the link was removed', async ({
-    world,
+    harness,
     device,
     delivery,
   }) => {
-    await world.seller.setLinkStatus('removed');
-    await world.runNetwork();
+    await harness.seller.setLinkStatus('removed');
+    await harness.runNetwork();
     await delivery.cancel();
 
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect(device.location.isStarted()).toBe(false);
   });
 
   test('a cancellation by push stops sharing before any response', async ({
-    world,
+    harness,
     phone,
     device,
     delivery,
   }) => {
     await delivery.cancel();
 
-    await world.deliverPushes();
+    await harness.deliverPushes();
 
     expect(phone.getView(delivery).state).toBe('cancelled');
     expect(device.location.isStarted()).toBe(false);
   });
 
   test('a cancellation by ping response stops sharing and notifies the driver', async ({
-    world,
+    harness,
     device,
     delivery,
   }) => {
     device.appState.setActive(false);
     await delivery.cancel();
 
-    await world.drive(1);
+    await harness.drive(1);
 
     expect(device.location.isStarted()).toBe(false);
     expect(device.notifications.listScheduled()).toMatchObject([
@@ -110,21 +100,21 @@ describe('during a trip', () => {
     ]);
   });
 
-  test('pausing cancels the reminder', async ({ world, phone, device, delivery }) => {
+  test('pausing cancels the reminder', async ({ harness, phone, device, delivery }) => {
     await phone.account.pauseTrip(delivery.id);
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect(device.notifications.listScheduled()).toEqual([]);
   });
 
   test('the phone ends the trip 12 hours after its start, without the network', async ({
-    world,
+    harness,
     phone,
     device,
     delivery,
   }) => {
     device.network.setAirplaneMode(true);
-    world.skipTime(13 * HOUR_MS);
+    harness.skipTime(13 * HOUR_MS);
 
     await phone.emitFixes(ROAD_POSITION);
 
@@ -134,11 +124,11 @@ describe('during a trip', () => {
     expect(device.location.isStarted()).toBe(false);
   });
 
-  test('starting again after 12 hours begins a new trip', async ({ world, phone, delivery }) => {
-    world.skipTime(13 * HOUR_MS);
+  test('starting again after 12 hours begins a new trip', async ({ harness, phone, delivery }) => {
+    harness.skipTime(13 * HOUR_MS);
 
     await phone.account.startTrip(delivery.id, { shouldPauseOpenTrip: true });
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect((await delivery.read()).trips).toMatchObject([
       { endReason: 'timeout' },
@@ -147,66 +137,66 @@ describe('during a trip', () => {
   });
 
   test("an offline handover replaces the server's timeout", async ({
-    world,
+    harness,
     phone,
     device,
     delivery,
   }) => {
     device.network.setAirplaneMode(true);
     await phone.handOver(delivery);
-    world.skipTime(13 * HOUR_MS);
-    await world.server.jobs.handlers['end-timed-out-trips'](null);
+    harness.skipTime(13 * HOUR_MS);
+    await harness.server.jobs.handlers['end-timed-out-trips'](null);
 
     device.network.setAirplaneMode(false);
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect((await delivery.read()).trips).toMatchObject([{ endReason: 'delivered' }]);
   });
 
   test('a location status whose write failed is reported at the next check', async ({
-    world,
+    harness,
     device,
     delivery,
   }) => {
     device.location.foregroundPermission.setStatus('denied');
     device.keyValueStorage.setFailingWrites(true);
-    await world.advanceTime(15_000);
+    await harness.advanceTime(15_000);
     device.keyValueStorage.setFailingWrites(false);
 
-    await world.advanceTime(15_000);
+    await harness.advanceTime(15_000);
 
     expect((await delivery.read('crew')).trips).toMatchObject([{ locationStatus: 'denied' }]);
   });
 
-  test('a response that waits out a suspension does not shift the time of later pings', async ({
-    world,
+  test('a response delayed by a suspension does not shift the time of later pings', async ({
+    harness,
     phone,
     device,
     delivery,
   }) => {
     device.appState.setActive(false);
     await phone.account.sendMessage(delivery.id, 'At gate B');
-    await world.transport.runTask();
-    world.skipTime(10 * MINUTE_MS);
-    await world.runNetwork();
+    await harness.transport.runTask();
+    harness.skipTime(10 * MINUTE_MS);
+    await harness.runNetwork();
 
-    await world.drive(1);
+    await harness.drive(1);
 
-    expect((await delivery.read()).latestPing.recordedAt).toBe(world.server.clock.getTimestamp());
+    expect((await delivery.read()).latestPing.recordedAt).toBe(harness.server.clock.getTimestamp());
   });
 });
 
 describe('a rejected start', () => {
-  test.beforeEach(async ({ world, phone, device, delivery }) => {
+  test.beforeEach(async ({ harness, phone, device, delivery }) => {
     device.network.setAirplaneMode(true);
     await phone.account.startTrip(delivery.id);
-    await world.drive(2);
+    await harness.drive(2);
     await delivery.cancel();
   });
 
-  test('leaves a notice and no tracking or ping', async ({ world, phone, device, delivery }) => {
+  test('leaves a notice and no tracking or ping', async ({ harness, phone, device, delivery }) => {
     device.network.setAirplaneMode(false);
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect(phone.getView(delivery).rejectedTripStart.code).toBe('delivery_cancelled');
     expect(device.location.isStarted()).toBe(false);
@@ -214,11 +204,11 @@ describe('a rejected start', () => {
     expect(phone.account.outboxSummary.get().totalCount).toBe(0);
   });
 
-  test('is still followed by its proof', async ({ world, phone, device, delivery }) => {
+  test('is still followed by its proof', async ({ harness, phone, device, delivery }) => {
     await phone.handOver(delivery);
 
     device.network.setAirplaneMode(false);
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect(phone.getView(delivery)).toMatchObject({
       state: 'cancelled',

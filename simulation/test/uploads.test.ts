@@ -5,7 +5,7 @@ import { buildProof } from '../../server/test/factories.ts';
 import { test } from './support/fixtures.ts';
 import { NETWORK_FAULTS, restrictFault } from './support/network-faults.ts';
 import { ROAD_POSITION } from './support/phone.ts';
-import { createWorld } from './support/world.ts';
+import { createHarness } from './support/harness.ts';
 
 /** Returns a growing list of the keys that the app writes or removes. */
 function recordWrites(phone) {
@@ -18,10 +18,10 @@ function recordWrites(phone) {
 }
 
 describe('the backoff is skipped', () => {
-  test.beforeEach(async ({ world, phone, device, delivery }) => {
+  test.beforeEach(async ({ harness, phone, device, delivery }) => {
     device.network.setInterceptor(restrictFault('/messages', NETWORK_FAULTS.status500));
     await phone.account.sendMessage(delivery.id, 'At gate B');
-    await world.advanceTime(MINUTE_MS);
+    await harness.advanceTime(MINUTE_MS);
     device.network.setInterceptor(null);
   });
 
@@ -30,30 +30,35 @@ describe('the backoff is skipped', () => {
     vi.spyOn(network, 'openSocket').mockReturnValue({ send: vi.fn(), close: vi.fn() });
   }
 
-  test('when connectivity returns', async ({ world, device, delivery }) => {
+  test('when connectivity returns', async ({ harness, device, delivery }) => {
     blockSockets(device);
     device.network.setAirplaneMode(true);
     device.network.setAirplaneMode(false);
-    await world.runNetwork();
+    await harness.runNetwork();
     expect(await delivery.listMessages()).toHaveLength(1);
   });
 
-  test('when the app returns to the foreground', async ({ world, device, delivery }) => {
+  test('when the app returns to the foreground', async ({ harness, device, delivery }) => {
     blockSockets(device);
     device.appState.setActive(false);
     device.appState.setActive(true);
-    await world.runNetwork();
+    await harness.runNetwork();
     expect(await delivery.listMessages()).toHaveLength(1);
   });
 
-  test('when a socket opens', async ({ world, device, delivery }) => {
+  test('when a socket opens', async ({ harness, device, delivery }) => {
     device.network.closeSockets();
-    await world.advanceTime(5000);
+    await harness.advanceTime(5000);
     expect(await delivery.listMessages()).toHaveLength(1);
   });
 });
 
-test('uploads every 15 s during a stationary trip', async ({ world, phone, device, delivery }) => {
+test('uploads every 15 s during a stationary trip', async ({
+  harness,
+  phone,
+  device,
+  delivery,
+}) => {
   await phone.account.startTrip(delivery.id);
   const uploadTimesS = [];
   const startMs = phone.clock.getTimeMs();
@@ -65,26 +70,26 @@ test('uploads every 15 s during a stationary trip', async ({ world, phone, devic
   );
   for (let elapsedS = 0; elapsedS <= 45; elapsedS += 5) {
     await phone.emitFixes(ROAD_POSITION);
-    await world.advanceTime(5000);
+    await harness.advanceTime(5000);
   }
   expect(uploadTimesS).toEqual([0, 15, 30, 45]);
 });
 
-test('a response is stored before its item is removed', async ({ world, phone, delivery }) => {
+test('a response is stored before its item is removed', async ({ harness, phone, delivery }) => {
   await phone.account.startTrip(delivery.id);
   const keys = recordWrites(phone);
-  await world.runNetwork();
+  await harness.runNetwork();
   expect(keys.join(' ')).toMatch(/^[^ ]*\/deliveries\/.* .*\/outbox\//);
 });
 
 describe('a proof', () => {
   test('is delivered and sent after a kill that follows the first write of Confirm', async ({
-    world,
+    harness,
     phone,
     delivery,
   }) => {
     await phone.account.startTrip(delivery.id);
-    await world.runNetwork();
+    await harness.runNetwork();
     await phone.fillDraft(delivery, { photoWidth: 40 });
     await new Promise((resolve) => {
       phone.setWriteInterceptor((_key, write) => {
@@ -98,38 +103,38 @@ describe('a proof', () => {
 
     await phone.restartApp();
     expect(phone.getView(delivery).state).toBe('delivered');
-    await world.runNetwork();
+    await harness.runNetwork();
     expect(await delivery.readPhotoWidth()).toBe(40);
   });
 
   test('keeps its photo file while the upload is unconfirmed', async ({
-    world,
+    harness,
     phone,
     device,
     delivery,
   }) => {
     device.network.setInterceptor(restrictFault('/proof/photo', NETWORK_FAULTS.lostResponse));
     await phone.handOver(delivery);
-    await world.advanceTime(MINUTE_MS);
+    await harness.advanceTime(MINUTE_MS);
     const [{ payload }] = phone.getItems();
     expect(await device.photoFiles.readBytes(payload.photoPath)).not.toBeNull();
   });
 
   test('stays on the phone as failed when another phone sent one first', async ({
-    world,
+    harness,
     phone,
     device,
     delivery,
   }) => {
     device.network.setAirplaneMode(true);
     await phone.handOver(delivery);
-    const driver = await world.signInOnOtherPhone();
-    const body = buildProof(world.server.clock);
+    const driver = await harness.signInOnOtherPhone();
+    const body = buildProof(harness.server.clock);
     await driver.api(routes.submitProof, { params: { id: delivery.id }, body });
 
     device.network.setAirplaneMode(false);
-    await world.runNetwork();
-    await world.signIn();
+    await harness.runNetwork();
+    await harness.signIn();
 
     expect(phone.getItems()).toMatchObject([{ kind: 'proof', failureCode: 'proof_exists' }]);
   });
@@ -137,13 +142,13 @@ describe('a proof', () => {
 
 describe.for([-3, 3])('a phone clock that is %i hours wrong', (errorHours) => {
   test('loses no ping, and stamps each with server time', async ({ server }) => {
-    const world = await createWorld(server, { clockOffsetMs: errorHours * HOUR_MS });
-    onTestFinished(world.close);
-    const delivery = await world.assignDelivery();
-    await world.runNetwork();
+    const harness = await createHarness(server, { clockOffsetMs: errorHours * HOUR_MS });
+    onTestFinished(harness.close);
+    const delivery = await harness.assignDelivery();
+    await harness.runNetwork();
 
-    await world.phone.account.startTrip(delivery.id);
-    await world.drive(2);
+    await harness.phone.account.startTrip(delivery.id);
+    await harness.drive(2);
 
     expect(await delivery.listPings()).toMatchObject([
       { recordedAt: server.clock.getTimestamp(-15_000) },
@@ -151,15 +156,15 @@ describe.for([-3, 3])('a phone clock that is %i hours wrong', (errorHours) => {
     ]);
   });
 
-  test('after an offline jump loses no proof', async ({ world, phone, device, delivery }) => {
+  test('after an offline jump loses no proof', async ({ harness, phone, device, delivery }) => {
     await phone.account.startTrip(delivery.id);
-    await world.runNetwork();
+    await harness.runNetwork();
     device.network.setAirplaneMode(true);
     phone.clock.setTimeMs(phone.clock.getTimeMs() + errorHours * HOUR_MS);
     await phone.handOver(delivery);
 
     device.network.setAirplaneMode(false);
-    await world.runNetwork();
+    await harness.runNetwork();
 
     expect(phone.getView(delivery)).toMatchObject({ state: 'delivered', proofStatus: 'sent' });
   });

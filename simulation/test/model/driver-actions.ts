@@ -104,20 +104,20 @@ async function sendEta(run) {
   if (view) await runCommand(run, () => run.phone.account.sendEta(view.id, 10));
 }
 
-async function restoreLink({ world, phone, sellers }, { index }) {
+async function restoreLink({ harness, phone, sellers }, { index }) {
   const seller = selectByIndex(sellers, index);
   void phone.account.requestLink({ storeCode: seller.storeCode });
-  await world.runNetwork();
+  await harness.runNetwork();
   await ignoreRefusal(seller.setLinkStatus('active'));
 }
 
 /** Any fault can interrupt the sign-in, so the driver may still be signed out afterwards. */
-async function signInAgain({ world, phone, model, count }) {
+async function signInAgain({ harness, phone, model, count }) {
   model.trackedTripId = null;
-  const code = await ignoreRefusal(requestLoginCode(world.server, world.email));
+  const code = await ignoreRefusal(requestLoginCode(harness.server, harness.email));
   if (!code) return;
-  void phone.runtime.signIn(world.email, code);
-  await world.runNetwork();
+  void phone.runtime.signIn(harness.email, code);
+  await harness.runNetwork();
   if (phone.account) count('returns after revocation');
 }
 

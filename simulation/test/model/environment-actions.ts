@@ -10,15 +10,15 @@ const LATITUDE_STEP = 0.001;
 
 /** Events arrive even when updates are stopped, as late ones do on a phone. */
 async function drive(run, { index }) {
-  const { world, phone, model } = run;
+  const { harness, phone, model } = run;
   for (let fixIndex = 0; fixIndex <= index % 3; fixIndex++) {
-    await world.advanceClocks(2000);
+    await harness.advanceClocks(2000);
     const lat = ROAD_POSITION.lat + model.fixes.size * LATITUDE_STEP;
     const views = [...(phone.account?.deliveries.get().values() ?? [])];
     const isDuringTrip = phone.runtime
       ? views.some(({ id, state }) => state === 'en_route' && model.possibleTripDeliveryIds.has(id))
       : model.possibleTripDeliveryIds.size > 0;
-    model.fixes.set(lat, { timeMs: world.server.clock.now(), isDuringTrip });
+    model.fixes.set(lat, { timeMs: harness.server.clock.now(), isDuringTrip });
     if (!isDuringTrip) run.count('fixes outside a trip');
     if (isDuringTrip && !phone.runtime) run.count('launches by the location task');
     void phone.device.location.emitLateFixes([{ lat, lng: 7.128 }]);
@@ -27,13 +27,13 @@ async function drive(run, { index }) {
   }
 }
 
-async function expireTrips({ world, model }, { index }) {
+async function expireTrips({ harness, model }, { index }) {
   // 49 hours also close the chat of a completed delivery.
-  world.skipTime(selectByIndex([13, 13, 49], index) * HOUR_MS);
+  harness.skipTime(selectByIndex([13, 13, 49], index) * HOUR_MS);
   model.trackedTripId = null;
   if (index % 4 === 0) return;
-  await world.server.jobs.handlers['end-timed-out-trips'](null);
-  await world.server.jobs.handlers['delete-expired-rows'](null);
+  await harness.server.jobs.handlers['end-timed-out-trips'](null);
+  await harness.server.jobs.handlers['delete-expired-rows'](null);
 }
 
 function jumpClock({ phone, model, count }, { index }) {
@@ -84,8 +84,8 @@ function failWrites({ phone, model, count }, { index }) {
   });
 }
 
-async function restartServer({ world, count }) {
-  await world.server.restart();
+async function restartServer({ harness, count }) {
+  await harness.server.restart();
   count('server restarts');
 }
 
@@ -98,10 +98,11 @@ export const ENVIRONMENT_ACTIONS = {
   drive: { weight: 10, perform: drive },
   wait: {
     weight: 4,
-    perform: ({ world }, { index }) => world.advanceTime(selectByIndex([5, 15, 40], index) * 1000),
+    perform: ({ harness }, { index }) =>
+      harness.advanceTime(selectByIndex([5, 15, 40], index) * 1000),
   },
-  stallNetwork: { weight: 2, perform: ({ world }) => world.advanceClocks(35_000) },
-  expireAccessToken: { weight: 2, perform: ({ world }) => world.skipTime(16 * MINUTE_MS) },
+  stallNetwork: { weight: 2, perform: ({ harness }) => harness.advanceClocks(35_000) },
+  expireAccessToken: { weight: 2, perform: ({ harness }) => harness.skipTime(16 * MINUTE_MS) },
   expireTrips: { weight: 3, perform: expireTrips },
   goOffline: { weight: 4, perform: ({ phone }) => phone.device.network.setAirplaneMode(true) },
   goOnline: { weight: 7, perform: ({ phone }) => phone.device.network.setAirplaneMode(false) },

@@ -82,16 +82,16 @@ function checkView({ phone }, storedDelivery, storedMessages, isLinkActive) {
   expect(selectMessages(account.messageChunks.get(), id), 'the thread').toEqual(storedMessages);
 }
 
-function checkErrors({ world, phone }) {
-  const serverErrors = world.transport.exchanges.filter(({ status }) => status >= 500);
+function checkErrors({ harness, phone }) {
+  const serverErrors = harness.transport.exchanges.filter(({ status }) => status >= 500);
   expect(serverErrors, 'responses with a 5xx status').toEqual([]);
   const isExpected = ({ message }) => /^Injected fault|^startUpdates requires/.test(message);
   const errors = phone.device.reportedErrors.filter((error) => !isExpected(error));
   expect(errors, 'errors that no injected fault explains').toEqual([]);
 }
 
-function countOutcomes({ world, phone, count }, trips) {
-  const { exchanges } = world.transport;
+function countOutcomes({ harness, phone, count }, trips) {
+  const { exchanges } = harness.transport;
   const countStatus = (status, predicate) =>
     exchanges.filter((exchange) => exchange.status === status && predicate(exchange.path)).length;
   count(
@@ -117,7 +117,7 @@ function countOutcomes({ world, phone, count }, trips) {
   );
 }
 
-/** What must hold once the faults have stopped and the phone has had time to catch up. */
+/** What must hold once the faults have stopped and the phone has had time to synchronize. */
 export async function checkFinalState(run) {
   const { phone, sellers, deliveries } = run;
   const pendingItems = phone.getItems().filter(({ failureCode }) => failureCode === null);

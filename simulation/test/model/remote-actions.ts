@@ -12,11 +12,11 @@ function selectDelivery({ deliveries, model }, index) {
   return (index % 3 > 0 && tripDelivery) || selectByIndex(deliveries, index);
 }
 
-export async function assignDelivery({ world, sellers, deliveries }, { index }) {
+export async function assignDelivery({ harness, sellers, deliveries }, { index }) {
   // Distinct windows give the snapshot an order that does not depend on random ids.
-  const windowStart = world.server.clock.getTimestamp(HOUR_MS + deliveries.length * 1000);
+  const windowStart = harness.server.clock.getTimestamp(HOUR_MS + deliveries.length * 1000);
   const seller = selectByIndex(sellers, index);
-  const delivery = await ignoreRefusal(world.assignDelivery(seller, { windowStart }));
+  const delivery = await ignoreRefusal(harness.assignDelivery(seller, { windowStart }));
   if (delivery) deliveries.push(delivery);
 }
 
@@ -50,9 +50,9 @@ async function sendRemoteMessage(run, { index }) {
 }
 
 /** Revokes the phone's session. The other phone then does nothing, starts a trip or hands over. */
-async function signInOnOtherPhone({ world, deliveries, model, count }, { index }) {
-  const { clock } = world.server;
-  const driver = await ignoreRefusal(world.signInOnOtherPhone());
+async function signInOnOtherPhone({ harness, deliveries, model, count }, { index }) {
+  const { clock } = harness.server;
+  const driver = await ignoreRefusal(harness.signInOnOtherPhone());
   if (!driver) return;
   count('sessions revoked');
   const snapshot = await driver.api(routes.getSnapshot, {});
@@ -71,8 +71,8 @@ async function signInOnOtherPhone({ world, deliveries, model, count }, { index }
   }
 }
 
-async function deliverPushes({ world, count }) {
-  count('pushes delivered', (await world.deliverPushes()).length);
+async function deliverPushes({ harness, count }) {
+  count('pushes delivered', (await harness.deliverPushes()).length);
 }
 
 export const REMOTE_ACTIONS = {

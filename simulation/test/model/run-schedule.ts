@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../../server/src/time.ts';
 import { flushPromises } from '../support/transport.ts';
-import { createWorld } from '../support/world.ts';
+import { createHarness } from '../support/harness.ts';
 import { checkFinalState } from './final-checks.ts';
 import { createModel } from './model.ts';
 import { assignDelivery } from './remote-actions.ts';
@@ -14,7 +14,7 @@ const MIN_RECOVERY_MS = 75_000;
 const MAX_RECOVERY_MS = 20 * MINUTE_MS;
 
 async function runStep(run, step) {
-  const { transport } = run.world;
+  const { transport } = run.harness;
   const exchangeCount = transport.exchanges.length;
   await ACTIONS[step.action].perform(run, step);
   await flushPromises();
@@ -36,45 +36,52 @@ async function runStep(run, step) {
 }
 
 /** Stops every fault and opens the app. The driver neither taps "Send now" nor refreshes. */
-async function recover(run) {
-  const { world, phone } = run;
+async function recoverFromFaults(run) {
+  const { harness, phone } = run;
   phone.setWriteInterceptor(null);
   phone.device.network.setInterceptor(null);
   phone.device.network.setAirplaneMode(false);
   await phone.openApp();
-  await world.advanceTime(MIN_RECOVERY_MS);
+  await harness.advanceTime(MIN_RECOVERY_MS);
   const hasPendingItems = () => phone.account?.outboxItems.get().some((item) => !item.failureCode);
   for (let elapsedMs = 0; hasPendingItems() && elapsedMs < MAX_RECOVERY_MS; elapsedMs += 30_000) {
-    await world.advanceTime(30_000);
+    await harness.advanceTime(30_000);
   }
   checkStep(run);
   if (!phone.account) {
     // The schedule can have used up this hour's login codes.
-    world.skipTime(HOUR_MS);
-    await world.signIn();
-    await world.advanceTime(MIN_RECOVERY_MS);
+    harness.skipTime(HOUR_MS);
+    await harness.signIn();
+    await harness.advanceTime(MIN_RECOVERY_MS);
   }
   checkStep(run);
 }
 
 /** Plays `schedule` for a new driver. `count(name, amount)` records the states that it reaches. */
 export async function runSchedule(server, { steps, ...phoneOptions }, count) {
-  const world = await createWorld(server, phoneOptions);
+  const harness = await createHarness(server, phoneOptions);
   try {
-    const sellers = [world.seller, await world.createLinkedSeller()];
-    const run = { world, phone: world.phone, sellers, deliveries: [], model: createModel(), count };
+    const sellers = [harness.seller, await harness.createLinkedSeller()];
+    const run = {
+      harness,
+      phone: harness.phone,
+      sellers,
+      deliveries: [],
+      model: createModel(),
+      count,
+    };
     for (let index = 0; index < INITIAL_DELIVERY_COUNT; index++)
       await assignDelivery(run, { index });
-    await world.runNetwork();
+    await harness.runNetwork();
     if (phoneOptions.clockOffsetMs !== 0) count('schedules with a wrong clock');
 
     for (const [stepIndex, step] of steps.entries()) await runStep({ ...run, stepIndex }, step);
     count('schedules');
     count('steps', steps.length);
-    await recover(run);
+    await recoverFromFaults(run);
     await checkFinalState(run);
   } finally {
-    await world.close();
+    await harness.close();
     server.logLines.length = 0;
   }
 }

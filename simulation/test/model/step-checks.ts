@@ -2,10 +2,10 @@ import { findOpenTrip } from '@yacht-delivery/contract';
 import { expect } from 'vitest';
 
 /** Reads storage directly, so that it also works while the app is killed. */
-function readStoredItems({ world, phone }) {
+function readStoredItems({ harness, phone }) {
   const { store } = phone.device.keyValueStorage;
   return [...store.keys()]
-    .filter((key) => key.startsWith(`account/${world.driverId}/outbox/`))
+    .filter((key) => key.startsWith(`account/${harness.driverId}/outbox/`))
     .map((key) => JSON.parse(store.get(key)).value);
 }
 
@@ -89,8 +89,8 @@ export async function checkCrewPosition({ count }, delivery) {
 }
 
 /** The server's invariants about trips, read from PostgreSQL. Resolves to the driver's rows. */
-export async function checkStoredTrips({ world, model, deliveries }) {
-  const { database } = world.server;
+export async function checkStoredTrips({ harness, model, deliveries }) {
+  const { database } = harness.server;
   const deliveryIds = deliveries.map(({ id }) => id);
   const selectRows = (table) =>
     database.selectFrom(table).selectAll().where('deliveryId', 'in', deliveryIds);

@@ -1,7 +1,7 @@
 import { test as baseTest } from 'vitest';
 import { FakeClock } from '../../../server/test/fake-clock.ts';
 import { startTestServer } from '../../../server/test/test-server.ts';
-import { createWorld } from './world.ts';
+import { createHarness } from './harness.ts';
 
 /** Gives each test its own driver, phone and assigned delivery on one shared server. */
 export const test = baseTest
@@ -11,15 +11,15 @@ export const test = baseTest
     onCleanup(server.close);
     return server;
   })
-  .extend('world', async ({ server }, { onCleanup }) => {
-    const world = await createWorld(server);
-    onCleanup(world.close);
-    return world;
+  .extend('harness', async ({ server }, { onCleanup }) => {
+    const harness = await createHarness(server);
+    onCleanup(harness.close);
+    return harness;
   })
-  .extend('phone', ({ world }) => world.phone)
+  .extend('phone', ({ harness }) => harness.phone)
   .extend('device', ({ phone }) => phone.device)
-  .extend('delivery', async ({ world }) => {
-    const delivery = await world.assignDelivery();
-    await world.runNetwork();
+  .extend('delivery', async ({ harness }) => {
+    const delivery = await harness.assignDelivery();
+    await harness.runNetwork();
     return delivery;
   });

@@ -1,4 +1,5 @@
 import { routes } from '@yacht-delivery/contract';
+import { randomUUID } from 'node:crypto';
 import {
   createEmail,
   createSeller,
@@ -13,7 +14,7 @@ import { createTransport, flushPromises } from './transport.ts';
 const TIME_STEP_MS = 5000;
 
 /** A new driver, signed in on a new phone and linked to one seller, with the network idle. */
-export async function createWorld(server, phoneOptions = {}) {
+export async function createHarness(server, phoneOptions = {}) {
   const transport = createTransport(server);
   const phone = createPhone(server, transport, phoneOptions);
   const email = createEmail();
@@ -31,7 +32,7 @@ export async function createWorld(server, phoneOptions = {}) {
     return promise;
   }
 
-  /** Moves both clocks and fires the phone's timers, while the network stands still. */
+  /** Moves both clocks and fires the phone's timers, and runs no network task. */
   async function advanceClocks(durationMs) {
     server.clock.advance(durationMs);
     phone.clock.advance(durationMs);
@@ -100,6 +101,11 @@ export async function createWorld(server, phoneOptions = {}) {
     signIn,
     /** Revokes the phone's session, and resolves to the other phone's API client. */
     signInOnOtherPhone: () => signInByApi(server, email),
+    async startTripOnOtherPhone({ id: deliveryId }) {
+      const driver = await signInByApi(server, email);
+      const body = { id: randomUUID(), deliveryId, startedAt: server.clock.getTimestamp() };
+      await driver.api(routes.startTrip, { body });
+    },
     createLinkedSeller,
     deliverPushes,
     /** The phone learns of the delivery when the network next runs. */

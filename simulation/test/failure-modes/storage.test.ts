@@ -3,27 +3,27 @@ import { createEmail } from '../../../server/test/factories.ts';
 import { test } from '../support/fixtures.ts';
 
 test('a locked keychain delays uploads and does not sign the driver out', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
 }) => {
   await phone.account.startTrip(delivery.id);
-  await world.runNetwork();
+  await harness.runNetwork();
   phone.killApp();
   device.secureStorage.setLocked(true);
-  await world.drive(2);
+  await harness.drive(2);
   expect(await delivery.listPings()).toEqual([]);
 
   device.secureStorage.setLocked(false);
   await phone.openApp();
-  await world.runNetwork();
+  await harness.runNetwork();
 
   expect(await delivery.listPings()).toHaveLength(2);
 });
 
 test('a photo is uploaded after the document directory changes', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
@@ -35,13 +35,13 @@ test('a photo is uploaded after the document directory changes', async ({
 
   await phone.restartApp();
   device.network.setAirplaneMode(false);
-  await world.runNetwork();
+  await harness.runNetwork();
 
   expect(await delivery.readPhotoWidth()).toBe(40);
 });
 
 test('a missing photo file still delivers the signature, and shows the proof as failed', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
@@ -49,7 +49,7 @@ test('a missing photo file still delivers the signature, and shows the proof as 
   await phone.handOver(delivery, { signedName: 'Anna' });
   await device.photoFiles.deleteFile(phone.getItems()[0].payload.photoPath);
 
-  await world.runNetwork();
+  await harness.runNetwork();
 
   expect((await delivery.read()).proof).toMatchObject({ signedName: 'Anna', photoUrl: null });
   expect(phone.getView(delivery)).toMatchObject({
@@ -59,7 +59,7 @@ test('a missing photo file still delivers the signature, and shows the proof as 
 });
 
 test('a corrupt stored entry is kept and counted, and the other items are sent', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
@@ -73,7 +73,7 @@ test('a corrupt stored entry is kept and counted, and the other items are sent',
 
   await phone.restartApp();
   device.network.setAirplaneMode(false);
-  await world.runNetwork();
+  await harness.runNetwork();
 
   expect(phone.getView(delivery).proofStatus).toBe('sent');
   expect(phone.account.outboxSummary.get()).toMatchObject({ totalCount: 1, unreadableCount: 1 });
@@ -81,29 +81,29 @@ test('a corrupt stored entry is kept and counted, and the other items are sent',
 });
 
 describe("a second driver on a phone that holds the first one's outbox", () => {
-  test.beforeEach(async ({ world, phone, device, delivery }) => {
+  test.beforeEach(async ({ harness, phone, device, delivery }) => {
     device.network.setAirplaneMode(true);
     await phone.handOver(delivery);
-    await world.signInOnOtherPhone();
+    await harness.signInOnOtherPhone();
     device.network.setAirplaneMode(false);
-    await world.runNetwork();
-    await world.signIn(createEmail());
+    await harness.runNetwork();
+    await harness.signIn(createEmail());
   });
 
-  test('neither sees nor sends it', async ({ world, phone, device }) => {
+  test('neither sees nor sends it', async ({ harness, phone, device }) => {
     device.network.requestLog.length = 0;
 
-    await world.resolveOnline(phone.account.sendNow());
+    await harness.resolveOnline(phone.account.sendNow());
 
     expect(phone.account.deliveries.get().size).toBe(0);
     expect(phone.getItems()).toEqual([]);
     expect(device.network.requestLog).toEqual([]);
   });
 
-  test('leaves it for the first driver when signing out', async ({ world, phone, delivery }) => {
-    await world.resolveOnline(phone.runtime.signOut());
+  test('leaves it for the first driver when signing out', async ({ harness, phone, delivery }) => {
+    await harness.resolveOnline(phone.runtime.signOut());
 
-    await world.signIn();
+    await harness.signIn();
 
     expect((await delivery.read()).proof.photoUrl).not.toBeNull();
   });

@@ -6,16 +6,16 @@ import { ROAD_POSITION } from '../support/phone.ts';
 const NEARBY_POSITION = { lat: 43.581, lng: 7.12 };
 
 test('an out-of-order ping does not move the position backwards', async ({
-  world,
+  harness,
   phone,
   delivery,
 }) => {
   await phone.account.startTrip(delivery.id);
-  await world.advanceTime(30_000);
+  await harness.advanceTime(30_000);
   await phone.emitFixes(NEARBY_POSITION);
 
   await phone.emitFixes({ ...ROAD_POSITION, timestampMs: phone.clock.getTimeMs() - 20_000 });
-  await world.advanceTime(5000);
+  await harness.advanceTime(5000);
 
   expect(await delivery.listPings()).toMatchObject([ROAD_POSITION, NEARBY_POSITION]);
   expect((await delivery.read('crew')).latestPing).toMatchObject(NEARBY_POSITION);
@@ -23,14 +23,14 @@ test('an out-of-order ping does not move the position backwards', async ({
 });
 
 test('a future recordedAt does not hide the positions after it', async ({
-  world,
+  harness,
   phone,
   delivery,
 }) => {
   await phone.account.startTrip(delivery.id);
   await phone.emitFixes({ ...NEARBY_POSITION, timestampMs: phone.clock.getTimeMs() + HOUR_MS });
 
-  await world.drive(1);
+  await harness.drive(1);
 
   expect(await delivery.listPings()).toMatchObject([ROAD_POSITION]);
   expect(phone.getTracking()).toMatchObject({
@@ -39,12 +39,12 @@ test('a future recordedAt does not hide the positions after it', async ({
   });
 });
 
-test('a stationary device sends a ping every 15 s', async ({ world, phone, delivery }) => {
+test('a stationary device sends a ping every 15 s', async ({ harness, phone, delivery }) => {
   await phone.account.startTrip(delivery.id);
 
   for (let elapsedS = 0; elapsedS <= 60; elapsedS += 5) {
     await phone.emitFixes(ROAD_POSITION);
-    await world.advanceTime(5000);
+    await harness.advanceTime(5000);
   }
 
   const timesMs = (await delivery.listPings()).map(({ recordedAt }) => Date.parse(recordedAt));
@@ -52,7 +52,7 @@ test('a stationary device sends a ping every 15 s', async ({ world, phone, deliv
 });
 
 test('approximate permission sends no ping and tells the crew why', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
@@ -61,7 +61,7 @@ test('approximate permission sends no ping and tells the crew why', async ({
   await phone.restartApp();
   await phone.account.startTrip(delivery.id);
 
-  await world.drive(2);
+  await harness.drive(2);
 
   expect(await delivery.read('crew')).toMatchObject({
     latestPing: null,
@@ -70,16 +70,16 @@ test('approximate permission sends no ping and tells the crew why', async ({
 });
 
 test('permission revoked during a trip keeps the trip and tells the crew why', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
 }) => {
   await phone.account.startTrip(delivery.id);
-  await world.drive(1);
+  await harness.drive(1);
 
   device.location.foregroundPermission.setStatus('denied');
-  await world.advanceTime(15_000);
+  await harness.advanceTime(15_000);
 
   expect(phone.getTracking().locationStatus).toBe('denied');
   expect(await delivery.read('crew')).toMatchObject({
@@ -89,15 +89,15 @@ test('permission revoked during a trip keeps the trip and tells the crew why', a
 });
 
 test('the location task uploads a ping with no screen mounted', async ({
-  world,
+  harness,
   phone,
   delivery,
 }) => {
   await phone.account.startTrip(delivery.id);
-  await world.runNetwork();
+  await harness.runNetwork();
   phone.killApp();
 
-  await world.drive(1);
+  await harness.drive(1);
 
   expect(await delivery.listPings()).toMatchObject([ROAD_POSITION]);
 });

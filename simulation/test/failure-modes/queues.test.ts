@@ -3,20 +3,20 @@ import { test } from '../support/fixtures.ts';
 import { NETWORK_FAULTS, restrictFault } from '../support/network-faults.ts';
 
 test('a rejected item at the head of a queue does not block the items behind it', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
 }) => {
-  const otherDelivery = await world.assignDelivery(await world.createLinkedSeller());
-  await world.runNetwork();
+  const otherDelivery = await harness.assignDelivery(await harness.createLinkedSeller());
+  await harness.runNetwork();
   device.network.setAirplaneMode(true);
   await phone.account.sendMessage(delivery.id, 'Rejected');
   await phone.account.sendMessage(otherDelivery.id, 'Accepted');
-  await world.seller.setLinkStatus('removed');
+  await harness.seller.setLinkStatus('removed');
 
   device.network.setAirplaneMode(false);
-  await world.runNetwork();
+  await harness.runNetwork();
 
   expect(phone.getItems()).toMatchObject([
     { payload: { body: 'Rejected' }, failureCode: 'not_found' },
@@ -25,30 +25,30 @@ test('a rejected item at the head of a queue does not block the items behind it'
 });
 
 test('a photo that never finishes uploading does not delay chat', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
 }) => {
   device.network.setInterceptor(restrictFault('/proof/photo', NETWORK_FAULTS.timeout));
   await phone.handOver(delivery);
-  await world.runNetwork();
+  await harness.runNetwork();
 
   await phone.account.sendMessage(delivery.id, 'All aboard');
-  await world.runNetwork();
+  await harness.runNetwork();
 
   expect(await delivery.listMessages()).toMatchObject([{ body: 'All aboard' }]);
   expect(phone.getView(delivery).proofStatus).toBe('pending');
 });
 
 test('two offline handovers in a row each reach their own delivery', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
 }) => {
-  const nextDelivery = await world.assignDelivery();
-  await world.runNetwork();
+  const nextDelivery = await harness.assignDelivery();
+  await harness.runNetwork();
   device.network.setAirplaneMode(true);
   await phone.account.startTrip(delivery.id);
   await phone.handOver(delivery, { signedName: 'Anna', photoWidth: 40 });
@@ -56,7 +56,7 @@ test('two offline handovers in a row each reach their own delivery', async ({
   await phone.handOver(nextDelivery, { signedName: 'Ben', photoWidth: 50 });
 
   device.network.setAirplaneMode(false);
-  await world.runNetwork();
+  await harness.runNetwork();
 
   expect(await delivery.read()).toMatchObject({
     state: 'delivered',
@@ -69,11 +69,11 @@ test('two offline handovers in a row each reach their own delivery', async ({
   expect([await delivery.readPhotoWidth(), await nextDelivery.readPhotoWidth()]).toEqual([40, 50]);
 });
 
-test('a double tap on Start creates one trip', async ({ world, phone, delivery }) => {
+test('a double tap on Start creates one trip', async ({ harness, phone, delivery }) => {
   const tapStart = () => phone.account.startTrip(delivery.id, { shouldPauseOpenTrip: true });
 
   const results = await Promise.all([tapStart(), tapStart()]);
-  await world.runNetwork();
+  await harness.runNetwork();
 
   expect(results).toEqual(['started', 'started']);
   expect((await delivery.read()).trips).toMatchObject([{ endedAt: null }]);
@@ -90,17 +90,17 @@ test('a double tap on Confirm queues one proof', async ({ phone, delivery }) => 
 });
 
 test('a half-open socket is replaced, and what it missed is fetched', async ({
-  world,
+  harness,
   phone,
   device,
   delivery,
 }) => {
   device.network.makeSocketsHalfOpen();
   await delivery.sendMessage('crew', 'Use the port side');
-  await world.runNetwork();
+  await harness.runNetwork();
   expect(phone.getView(delivery).unreadCount).toBe(0);
 
-  await world.advanceTime(35_000);
+  await harness.advanceTime(35_000);
 
   expect(phone.getView(delivery).unreadCount).toBe(1);
 });
