@@ -59,7 +59,7 @@ describe('first load', () => {
     const device = createTestDevice();
     failRequests(device, '/sync', 'internal_error');
     await renderStores({ device });
-    await screen.findByText('Can’t load your stores');
+    await screen.findByText('Couldn’t load your stores');
 
     device.network.setInterceptor(null);
     await pressButton('Retry');

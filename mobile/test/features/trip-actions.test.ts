@@ -142,11 +142,11 @@ describe('ETA and arrival', () => {
   });
 });
 
-test('after a cancellation, "Back to deliveries" opens the list', async () => {
+test('after a cancellation, "Back to Deliveries" opens the list', async () => {
   const { cancelDelivery } = await renderTrip();
   await cancelDelivery();
 
-  await pressButton('Back to deliveries');
+  await pressButton('Back to Deliveries');
 
   expect(await findSelectedTab('Deliveries')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { findOpenTrip, type Delivery } from '@yacht-delivery/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import Sailboat from 'lucide-react-native/icons/sailboat';
+import Ship from 'lucide-react-native/icons/ship';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { TRIP_REMINDER_DELAY_MS } from '../../sync/account/local-notifications.ts';
@@ -27,7 +27,7 @@ export function TripNotices({ delivery, onResume }: TripNoticesProps) {
       <SharingNotice delivery={delivery} onResume={onResume} />
       <LongTripNotice delivery={delivery} />
       {delivery.handoverType === 'tender' && (
-        <Banner tone="primary" icon={Sailboat} title={t('notices.tender.title')} />
+        <Banner tone="primary" icon={Ship} title={t('notices.tender.title')} />
       )}
     </>
   );

@@ -60,7 +60,7 @@ export const settings = {
     title: 'Your profile',
     prompt: 'Name, phone and number plate',
     visibility:
-      'Crews and sellers see these details, and your gate card shows them to marina security. Crews never see your email.',
+      'Crews and sellers see these details. Your gate card shows your name and plate to marina security. Crews never see your email.',
     displayName: 'Name',
     phone: 'Phone',
     phoneHint: 'With the country code, like +33 6 12 34 56 78.',

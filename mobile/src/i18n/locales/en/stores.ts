@@ -4,7 +4,7 @@ export const stores = {
   inviteAddress: 'Sellers can invite you at',
   offline: 'You need a connection to accept, join or leave a store.',
   loadFailed: {
-    title: 'Can’t load your stores',
+    title: 'Couldn’t load your stores',
     message: 'Check your signal or Wi-Fi, then try again.',
   },
   sections: {

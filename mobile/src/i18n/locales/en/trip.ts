@@ -92,7 +92,7 @@ export const trip = {
   cancelled: {
     title: 'Delivery cancelled',
     message: '{{storeName}} cancelled this order. Your location is no longer shared.',
-    leave: 'Back to deliveries',
+    leave: 'Back to Deliveries',
     recordProof: 'I already handed it over',
   },
   navigate: {

@@ -60,7 +60,7 @@ export const settings = {
     title: 'Tu perfil',
     prompt: 'Nombre, teléfono y matrícula',
     visibility:
-      'Las tripulaciones y los vendedores ven estos datos, y tu pase los muestra a la seguridad del puerto. La tripulación nunca ve tu correo.',
+      'Las tripulaciones y los vendedores ven estos datos. Tu pase muestra tu nombre y tu matrícula a la seguridad del puerto. La tripulación nunca ve tu correo.',
     displayName: 'Nombre',
     phone: 'Teléfono',
     phoneHint: 'Con el prefijo del país, como +34 612 34 56 78.',

@@ -62,7 +62,7 @@ export const settings = {
     title: 'Votre profil',
     prompt: 'Nom, téléphone et plaque',
     visibility:
-      'Les équipages et les vendeurs voient ces informations, et votre badge les présente à la sécurité du port. L’équipage ne voit jamais votre e-mail.',
+      'Les équipages et les vendeurs voient ces informations. Votre badge présente votre nom et votre immatriculation à la sécurité du port. L’équipage ne voit jamais votre e-mail.',
     displayName: 'Nom',
     phone: 'Téléphone',
     phoneHint: 'Avec l’indicatif, comme +33 6 12 34 56 78.',

@@ -61,7 +61,7 @@ export const settings = {
     title: 'Il tuo profilo',
     prompt: 'Nome, telefono e targa',
     visibility:
-      'Equipaggi e venditori vedono questi dati e il tuo pass li mostra alla sicurezza del porto. L’equipaggio non vede mai la tua email.',
+      'Equipaggi e venditori vedono questi dati. Il tuo pass mostra nome e targa alla sicurezza del porto. L’equipaggio non vede mai la tua email.',
     displayName: 'Nome',
     phone: 'Telefono',
     phoneHint: 'Con il prefisso, come +39 312 345 6789.',
