@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { insertEmailBreak } from '../../src/ui/insert-email-break.ts';
 import { failRequests, pressButton } from '../support/account-flows.ts';
 import { createJpegBytes } from '../support/jpeg.ts';
 import { renderSettings, renderSettingsWithQueuedMessage } from '../support/render-settings.ts';
@@ -29,7 +30,7 @@ async function renderFailedProof() {
 test('shows the account email and an empty outbox', async () => {
   const { driver } = await renderSettings();
 
-  expect(await screen.findByText(driver.email)).toBeOnTheScreen();
+  expect(await screen.findByText(insertEmailBreak(driver.email))).toBeOnTheScreen();
   expect(screen.getByText(ALL_SENT)).toBeOnTheScreen();
 });
 

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createManualClock } from '../../dev/fake-clock.ts';
+import { insertEmailBreak } from '../../src/ui/insert-email-break.ts';
 import {
   failRequests,
   findSelectedTab,
@@ -49,7 +50,7 @@ describe('email step', () => {
 
     await submitEmail(` ${email.toUpperCase()} `);
 
-    expect(screen.getByText(email)).toBeOnTheScreen();
+    expect(screen.getByText(insertEmailBreak(email))).toBeOnTheScreen();
   });
 
   test('sends one request for a double tap', async () => {

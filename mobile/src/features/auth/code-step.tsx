@@ -4,6 +4,7 @@ import Animated, { FadeInRight } from 'react-native-reanimated';
 import { BackButton } from '../../ui/back-button.tsx';
 import { Button } from '../../ui/button.tsx';
 import { FieldError } from '../../ui/field-error.tsx';
+import { insertEmailBreak } from '../../ui/insert-email-break.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { DURATION_MS, SPACING } from '../../ui/tokens.ts';
@@ -47,7 +48,8 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
             {t('codeTitle')}
           </Text>
           <Text color="textMuted">
-            {t('codeSentTo')} <Text variant="headline">{email}</Text>
+            {`${t('codeSentTo')}\n`}
+            <Text variant="headline">{insertEmailBreak(email)}</Text>
           </Text>
         </View>
         <CodeInput

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { isFailedItem } from '../../sync/outbox/outbox-summary.ts';
 import { Card, ListCard } from '../../ui/card.tsx';
 import { IconTile } from '../../ui/icon-tile.tsx';
+import { insertEmailBreak } from '../../ui/insert-email-break.ts';
 import { LargeTitle } from '../../ui/large-title.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -47,12 +48,13 @@ function ProfileCard() {
   const router = useRouter();
   const driver = useStore(useAccount().driver);
   if (!driver) return null;
+  const email = insertEmailBreak(driver.email);
   return (
     <Card style={{ paddingVertical: SPACING.xs }}>
       <ListRow
         leading={<IconTile icon={User} shape="circle" />}
-        title={driver.displayName || driver.email}
-        subtitle={driver.displayName ? driver.email : t('profile.prompt')}
+        title={driver.displayName || email}
+        subtitle={driver.displayName ? email : t('profile.prompt')}
         hasChevron
         onPress={() => router.push('/profile')}
       />

@@ -12,6 +12,9 @@ import { groupLinks } from './group-links.ts';
 import { InviteCard } from './invite-card.tsx';
 import { ActiveLinkRow, RequestRow } from './link-row.tsx';
 
+/** Keeps an address of typical length on one line. */
+const MAX_EMAIL_FONT_SCALE = 1.5;
+
 interface LinkSectionsProps {
   links: readonly SellerLink[];
   onSelect: (linkId: string) => void;
@@ -67,7 +70,13 @@ function NoStores() {
         <Text variant="secondary" color="textMuted" align="center">
           {t('inviteAddress')}
         </Text>
-        <Text variant="secondary" weight="semibold" align="center" selectable>
+        <Text
+          variant="secondary"
+          weight="semibold"
+          align="center"
+          maxFontSizeMultiplier={MAX_EMAIL_FONT_SCALE}
+          selectable
+        >
           {email}
         </Text>
       </View>
