@@ -19,13 +19,13 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, icon, tone, children }: EmptyStateProps) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
       {icon ? (
         <IconTile icon={icon} tone={tone} shape="circle" size={80} />
       ) : (
-        <YachtMedallion size={Math.min(MAX_MEDALLION_SIZE, Math.round(height / 4))} />
+        <YachtMedallion size={Math.min(MAX_MEDALLION_SIZE, Math.round(height / 4 / fontScale))} />
       )}
       <View style={styles.texts}>
         <Text role="heading" variant="headline" align="center" style={styles.title}>

@@ -18,6 +18,9 @@ import { DURATION_MS, RADIUS, SIZE, SPACING, type Tone } from './tokens.ts';
 import { useAnnouncement } from './use-announcement.ts';
 import { useKeyboardDidShow } from './use-keyboard-did-show.ts';
 
+/** Below this window height, divided by the font scale, the icon would push the buttons out. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 600;
+
 export interface SheetPanelProps {
   title: string;
   message?: string;
@@ -32,7 +35,9 @@ export function SheetPanel({ title, message, icon, iconTone, onClose, children }
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const offsetY = useSharedValue(useWindowDimensions().height);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isIconShown = windowHeight / fontScale >= MIN_WINDOW_HEIGHT_FOR_ICON;
+  const offsetY = useSharedValue(windowHeight);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -66,7 +71,7 @@ export function SheetPanel({ title, message, icon, iconTone, onClose, children }
         >
           <SheetDragArea offsetY={offsetY} isEnabled={!isOverflowing} onDismiss={onClose}>
             <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
-              {icon && <IconTile icon={icon} tone={iconTone} size={SIZE.control} />}
+              {icon && isIconShown && <IconTile icon={icon} tone={iconTone} size={SIZE.control} />}
               <View style={styles.texts}>
                 <Text role="heading" variant="title">
                   {title}

@@ -69,6 +69,7 @@ export function LinesEditor({ frame }: { frame: StepFrame }) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
+        style={styles.list}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <Text variant="secondary" color="textMuted" align="center">
@@ -96,6 +97,8 @@ export function LinesEditor({ frame }: { frame: StepFrame }) {
 }
 
 const useStyles = createStyles((colors) => ({
+  // Cancels the bottom padding of StepScreen, so that rows scroll up to the footer's edge.
+  list: { marginBottom: -SPACING.md },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
   row: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { SPACING } from '../../ui/tokens.ts';
 import { usePendingAction } from '../../ui/use-pending-action.ts';
 import { useAccount } from './use-account.ts';
 
@@ -18,7 +19,7 @@ export function LoadFailure({ title, message }: { title: string; message: string
         icon={RefreshCw}
         isBusy={isRetrying}
         onPress={() => runAction(refresh)}
-        style={{ minWidth: 220 }}
+        style={{ minWidth: 220, marginTop: SPACING.md }}
       />
     </EmptyState>
   );

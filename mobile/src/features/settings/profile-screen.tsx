@@ -12,7 +12,7 @@ import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { ConfirmSheet } from '../../ui/confirm-sheet.tsx';
-import { Icon } from '../../ui/icon.tsx';
+import { InlineIcon } from '../../ui/icon.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -73,7 +73,7 @@ export function ProfileScreen() {
         onSubmitEditing={form.saveProfile}
       />
       <Card style={styles.note}>
-        <Icon icon={Eye} color="textMuted" />
+        <InlineIcon icon={Eye} color="textMuted" />
         <Text variant="secondary" color="textMuted">
           {t('profile.visibility')}
         </Text>

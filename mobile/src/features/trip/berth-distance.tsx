@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getBearingDeg, getBerthPoint, getDistanceM } from '../../sync/geometry.ts';
 import { useFormatter } from '../../ui/formatter-context.tsx';
-import { Icon } from '../../ui/icon.tsx';
+import { InlineIcon } from '../../ui/icon.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { getCompassDirection } from './compass-direction.ts';
@@ -37,7 +37,7 @@ export function BerthDistance({ delivery, isInline }: { delivery: Delivery; isIn
       </Text>
       <View style={styles.direction}>
         <View style={{ transform: [{ rotate: `${Math.round(bearingDeg)}deg` }] }}>
-          <Icon icon={ArrowUp} color="primary" size={16} strokeWidth={3} />
+          <InlineIcon icon={ArrowUp} color="primary" size={16} strokeWidth={3} />
         </View>
         <Text variant="caption" weight="regular" color="textMuted">
           {formatDirection('short')}

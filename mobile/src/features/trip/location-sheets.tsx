@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Icon, type IconComponent } from '../../ui/icon.tsx';
+import { InlineIcon, type IconComponent } from '../../ui/icon.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
@@ -47,7 +47,7 @@ export function LocationDisclosureSheet(props: LocationDisclosureSheetProps) {
 function Fact({ icon, text }: { icon: IconComponent; text: string }) {
   return (
     <View style={styles.fact}>
-      <Icon icon={icon} color="primary" />
+      <InlineIcon icon={icon} color="primary" />
       <Text variant="secondary">{text}</Text>
     </View>
   );
