@@ -188,6 +188,24 @@ test('deleting the account erases its data when the response is lost', async ({
   expect(listAccountData(harness)).toEqual([]);
 });
 
+test('a refused refresh keeps a draft that follows a failed account deletion', async ({
+  harness,
+  phone,
+  device,
+  delivery,
+}) => {
+  device.network.setAirplaneMode(true);
+  await harness.resolveOnline(phone.runtime.deleteAccount());
+  await phone.fillDraft(delivery);
+  await harness.signInOnOtherPhone();
+
+  device.network.setAirplaneMode(false);
+  await harness.runNetwork();
+  await harness.signIn();
+
+  expect(phone.account.drafts.get().has(delivery.id)).toBe(true);
+});
+
 test('a reinstalled app clears the token that the keychain kept', async ({ phone, device }) => {
   const { store } = device.keyValueStorage;
   for (const key of [...store.keys()]) store.delete(key);

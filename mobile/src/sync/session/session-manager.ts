@@ -70,8 +70,9 @@ export function createSessionManager({ httpClient, loadSettings, ...shared }: Se
     const sessionRecord = record.get();
     if (accountSignal.aborted || !current || !sessionRecord) return;
     const unsentCount = current.account.outboxSummary.get().totalCount;
-    // The refusal can have another cause, so unsent work is never erased on a guess.
-    if (current === accountInDeletion && unsentCount === 0) return signOut();
+    const hasLocalWork = unsentCount > 0 || current.account.drafts.get().size > 0;
+    // The refusal can have another cause, so local work is never erased on a guess.
+    if (current === accountInDeletion && !hasLocalWork) return signOut();
     await closeAccount();
     await record.publish({ ...sessionRecord, status: 'expired', unsentCount }).catch(reportError);
     publishSignedOut();
