@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-export function announce(message: string): void {
+export function announceMessage(message: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }
 
@@ -10,6 +10,6 @@ export function announce(message: string): void {
 export function useAnnouncement(message: string | null | undefined): void {
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (message && isFocused) announce(message);
+    if (message && isFocused) announceMessage(message);
   }, [message, isFocused]);
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRequestErrorKey } from '../../i18n/get-request-error-key.ts';
 import type { ApiFailure } from '../../sync/api/api-result.ts';
-import { announce } from '../../ui/use-announcement.ts';
+import { announceMessage } from '../../ui/use-announcement.ts';
 import { usePendingAction } from '../../ui/use-pending-action.ts';
 import { useDevice, useRuntime } from '../runtime/runtime-context.tsx';
 
@@ -51,7 +51,7 @@ export function useCodeForm(email: string) {
     setCode('');
     setError(null);
     setResendCount(resendCount + 1);
-    announce(t('resent'));
+    announceMessage(t('resent'));
   }
 
   function changeCode(nextCode: string) {

@@ -8,7 +8,7 @@ import { getDayOffset } from '../../i18n/calendar-days.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { useFormatter } from '../../ui/formatter-context.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { announce } from '../../ui/use-announcement.ts';
+import { announceMessage } from '../../ui/use-announcement.ts';
 import { useCurrentTimeMs } from '../runtime/use-current-time.ts';
 import { useIsOnline } from '../runtime/use-is-online.ts';
 import type { ChatEntry } from './create-chat-entries.ts';
@@ -94,7 +94,7 @@ function useIncomingAnnouncement(entries: ChatEntry[]): void {
   useEffect(() => {
     if (!latest || latest.id === announcedId.current) return;
     announcedId.current = latest.id;
-    announce(`${t(`roles.${latest.senderRole}`)}, ${latest.body}`);
+    announceMessage(`${t(`roles.${latest.senderRole}`)}, ${latest.body}`);
   }, [latest, t]);
 }
 

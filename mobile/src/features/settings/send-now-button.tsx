@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
-import { announce, useAnnouncement } from '../../ui/use-announcement.ts';
+import { announceMessage, useAnnouncement } from '../../ui/use-announcement.ts';
 import { usePendingAction } from '../../ui/use-pending-action.ts';
 import { useAccount } from '../runtime/use-account.ts';
 
@@ -20,7 +20,7 @@ export function SendNowButton({ isPrimary = false }: { isPrimary?: boolean }) {
     await sendNow();
     const { totalCount, failedCount } = outboxSummary.get();
     setHasFailed(totalCount > failedCount);
-    if (totalCount === 0) announce(t('outbox.allSent'));
+    if (totalCount === 0) announceMessage(t('outbox.allSent'));
   }
 
   return (

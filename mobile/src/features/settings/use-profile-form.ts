@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { ApiFailure } from '../../sync/api/api-result.ts';
-import { announce } from '../../ui/use-announcement.ts';
+import { announceMessage } from '../../ui/use-announcement.ts';
 import { usePendingAction } from '../../ui/use-pending-action.ts';
 import { useAccount } from '../runtime/use-account.ts';
 import {
@@ -47,7 +47,7 @@ export function useProfileForm() {
       setFailure(result);
       return;
     }
-    announce(t('profile.saved'));
+    announceMessage(t('profile.saved'));
     leaveScreen();
   }
 

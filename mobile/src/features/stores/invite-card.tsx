@@ -8,7 +8,7 @@ import { FieldError } from '../../ui/field-error.tsx';
 import { useFormatter } from '../../ui/formatter-context.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { SPACING } from '../../ui/tokens.ts';
-import { announce } from '../../ui/use-announcement.ts';
+import { announceMessage } from '../../ui/use-announcement.ts';
 import { useDevice } from '../runtime/runtime-context.tsx';
 import { StoreAvatar } from './store-avatar.tsx';
 import { useLinkUpdate } from './use-link-update.ts';
@@ -22,7 +22,7 @@ export function InviteCard({ link, nowMs }: { link: SellerLink; nowMs: number })
 
   function confirmAcceptance() {
     haptics.play('success');
-    announce(t('joined', { storeName }));
+    announceMessage(t('joined', { storeName }));
   }
 
   return (
@@ -39,7 +39,7 @@ export function InviteCard({ link, nowMs }: { link: SellerLink; nowMs: number })
           variant="secondary"
           size="compact"
           isBusy={pendingStatus === 'declined'}
-          onPress={() => updateLink('declined', () => announce(t('declined')))}
+          onPress={() => updateLink('declined', () => announceMessage(t('declined')))}
         />
         <Button
           label={t('accept')}

@@ -6,7 +6,7 @@ import { getRequestErrorKey } from '../../i18n/get-request-error-key.ts';
 import { Button } from '../../ui/button.tsx';
 import { Sheet } from '../../ui/sheet.tsx';
 import { TextField } from '../../ui/text-field.tsx';
-import { announce } from '../../ui/use-announcement.ts';
+import { announceMessage } from '../../ui/use-announcement.ts';
 import { usePendingAction } from '../../ui/use-pending-action.ts';
 import { useAccount } from '../runtime/use-account.ts';
 
@@ -62,7 +62,7 @@ function RequestForm({ initialText, onChangeText, onSent }: RequestFormProps) {
     const result = await account.requestLink(data);
     if (result.outcome === 'accepted') {
       const { status, storeName } = result.data;
-      announce(t(status === 'active' ? 'joined' : 'request.sent', { storeName }));
+      announceMessage(t(status === 'active' ? 'joined' : 'request.sent', { storeName }));
       onSent();
       return;
     }

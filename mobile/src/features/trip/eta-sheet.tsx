@@ -7,7 +7,7 @@ import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles } from '../../ui/theme.ts';
 import { RADIUS, SPACING } from '../../ui/tokens.ts';
-import { announce } from '../../ui/use-announcement.ts';
+import { announceMessage } from '../../ui/use-announcement.ts';
 import { useDevice } from '../runtime/runtime-context.tsx';
 import { useAccount } from '../runtime/use-account.ts';
 import { useCommand } from '../runtime/use-command.ts';
@@ -31,7 +31,7 @@ export function EtaSheet({ delivery, onClose }: { delivery: Delivery; onClose: (
   async function sendEta(minutes: number) {
     await account.sendEta(delivery.id, minutes);
     haptics.play('selection');
-    announce(t('actions.eta', { time: formatEta(minutes) }));
+    announceMessage(t('actions.eta', { time: formatEta(minutes) }));
     onClose();
   }
 
