@@ -14,7 +14,8 @@ export function PhotoPreview({ path }: { path: string }) {
   const styles = useStyles();
   const { photoFiles } = useDevice();
   const [area, setArea] = useState({ width: 0, height: 0 });
-  const width = Math.min(area.width, area.height * FRAME_ASPECT_RATIO);
+  // A multiple of 3 gives a whole height, so that rounding leaves no hairline beside the photo.
+  const width = 3 * Math.floor(Math.min(area.width, area.height * FRAME_ASPECT_RATIO) / 3);
   return (
     <View onLayout={(event) => setArea(event.nativeEvent.layout)} style={styles.area}>
       <Image

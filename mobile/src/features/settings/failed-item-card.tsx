@@ -15,26 +15,21 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACING } from '../../ui/tokens.ts';
 import { getFailureReasonKey } from '../runtime/failure-reason.ts';
-import { useDevice } from '../runtime/runtime-context.tsx';
 import { useAccount } from '../runtime/use-account.ts';
+import { useCommand } from '../runtime/use-command.ts';
 import { useDelivery } from '../runtime/use-delivery.ts';
 
 export function FailedItemCard({ item }: { item: FailedItem }) {
   const { t } = useTranslation(['settings', 'common']);
-  const { reportError } = useDevice();
   const { retryFailedItem, discardFailedItem } = useAccount();
   const delivery = useDelivery(item.deliveryId);
   const [isConfirming, setIsConfirming] = useState(false);
-  const [hasStorageFailed, setHasStorageFailed] = useState(false);
+  const { run, hasFailed } = useCommand();
   const isProof = item.kind === 'proof';
 
   function runCommand(command: (itemId: string) => Promise<unknown>) {
     setIsConfirming(false);
-    setHasStorageFailed(false);
-    command(item.id).catch((error: unknown) => {
-      reportError(error);
-      setHasStorageFailed(true);
-    });
+    run(() => command(item.id));
   }
 
   return (
@@ -49,7 +44,7 @@ export function FailedItemCard({ item }: { item: FailedItem }) {
         <Text variant="secondary" color="danger">
           {t(getFailureReasonKey(item.failureCode))}
         </Text>
-        {hasStorageFailed && <FieldError message={t('common:requestErrors.unexpected')} />}
+        {hasFailed && <FieldError message={t('common:requestErrors.unexpected')} />}
       </View>
       <ActionRow>
         <Button
@@ -60,6 +55,7 @@ export function FailedItemCard({ item }: { item: FailedItem }) {
         />
         <Button
           label={t('common:retry')}
+          variant={isProof ? 'primary' : 'secondary'}
           size="compact"
           onPress={() => runCommand(retryFailedItem)}
         />

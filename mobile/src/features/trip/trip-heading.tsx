@@ -66,7 +66,7 @@ function TripTiming({ delivery }: { delivery: Delivery }) {
   const isToday = getDayOffset(windowEnd, nowMs, timeZone) === 0;
   const day = isToday ? '' : `${formatDay(windowEnd, nowMs, timeZone)}, `;
   return (
-    <Text variant="secondary" color={isOverdue ? 'warning' : 'textMuted'} isTabular>
+    <Text variant="secondary" color={isOverdue ? 'danger' : 'textMuted'} isTabular>
       {t(isOverdue ? 'panel.wasDue' : 'panel.dueBy', {
         time: day + formatTime(windowEnd, timeZone),
       })}
