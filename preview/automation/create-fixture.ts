@@ -17,7 +17,7 @@ export type Fixture = Awaited<ReturnType<typeof createFixture>>;
 export type Seller = SellerWithApiKey & { api: ApiClient };
 
 function createEmail(prefix: string): string {
-  return `${prefix}${randomInt(36 ** 5).toString(36)}@example.com`;
+  return `${prefix}${randomInt(32 ** 5).toString(32)}@example.com`;
 }
 
 /** A new driver, and the means to give it sellers and deliveries through the public API. */

@@ -1,4 +1,4 @@
-import type { Page, TestInfo } from '@playwright/test';
+import type { Locator, Page, TestInfo } from '@playwright/test';
 import path from 'node:path';
 import { enlargeText } from './enlarge-text.ts';
 import { getImagePath } from './output-paths.ts';
@@ -33,7 +33,11 @@ export async function captureImage(page: Page, testInfo: TestInfo, variantName: 
 }
 
 /** The variants that need no second run of the scene. */
-export async function captureVariants(page: Page, testInfo: TestInfo, isMain: boolean) {
+export async function captureVariants(
+  page: Page,
+  testInfo: TestInfo,
+  { isMain, anchor }: { isMain?: boolean; anchor?: Locator },
+) {
   await captureImage(page, testInfo, 'light');
   await page.emulateMedia({ colorScheme: 'dark' });
   await captureImage(page, testInfo, 'dark');
@@ -50,5 +54,6 @@ export async function captureVariants(page: Page, testInfo: TestInfo, isMain: bo
   // A list can mount other rows once its texts have grown.
   await waitUntilSettled(page);
   await page.evaluate(enlargeText, LARGE_FONT_SCALE);
+  await anchor?.scrollIntoViewIfNeeded();
   await captureImage(page, testInfo, '200% text');
 }

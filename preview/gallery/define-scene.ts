@@ -41,6 +41,8 @@ interface Scene {
   preparePhone?: (context: SceneContext) => Promise<unknown>;
   /** Must end by waiting for the state to capture. */
   drive: (context: SceneContext) => Promise<unknown>;
+  /** Scrolled into view after the text is enlarged, for a screen that opens at its end. */
+  getAnchor?: (context: SceneContext) => Locator;
 }
 
 const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'] as const;
@@ -102,7 +104,8 @@ export function defineScene(name: string, scene: Scene): void {
     await scene.drive(context);
 
     await page.mouse.move(0, 0);
-    if (projectName === STANDARD_PROJECT) await captureVariants(page, testInfo, !!scene.isMain);
+    const variantOptions = { isMain: scene.isMain, anchor: scene.getAnchor?.(context) };
+    if (projectName === STANDARD_PROJECT) await captureVariants(page, testInfo, variantOptions);
     else await captureImage(page, testInfo, projectName);
   });
 }

@@ -46,6 +46,7 @@ defineScene('queued', {
     await sendMessage(context, 'At gate B');
     await context.page.getByLabel(context.t('chat:statuses.queued')).waitFor();
   },
+  getAnchor: ({ page, t }) => page.getByLabel(t('chat:statuses.queued')),
 });
 
 defineScene('failed', {
