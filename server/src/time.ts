@@ -12,6 +12,9 @@ export const systemClock: Clock = { now: () => Date.now() };
 /** ISO 8601 in UTC with milliseconds, so that string order is time order. */
 export type Timestamp = string;
 
+/** The `to_char` pattern that writes a UTC time as a `Timestamp`. */
+export const SQL_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
+
 export function toTimestamp(time: number | string): Timestamp {
   return new Date(time).toISOString();
 }

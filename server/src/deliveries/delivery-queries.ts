@@ -8,14 +8,14 @@ import { createNotFoundError } from '../http/http-error.ts';
 import { createPage, encodeCursor, limitToPage, type PageQuery } from '../http/pagination.ts';
 import { sharedDriverProfile } from '../links/link-queries.ts';
 import { proofPhotoUrl } from '../proofs/proof-queries.ts';
-import { addMilliseconds, type Timestamp } from '../time.ts';
+import { addMilliseconds, SQL_TIMESTAMP_FORMAT, type Timestamp } from '../time.ts';
 import { isReadableBy } from './delivery-access.ts';
 
 const eb = expressionBuilder<Tables, 'deliveries' | 'sellers'>();
 
 /** Inside JSON, PostgreSQL would write the session's offset and omit zero milliseconds. */
 function selectTimestamp<Name extends string>(name: Name) {
-  const format = sql.lit('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+  const format = sql.lit(SQL_TIMESTAMP_FORMAT);
   return sql<Timestamp>`to_char(${sql.ref(name)} at time zone 'UTC', ${format})`.as(name);
 }
 

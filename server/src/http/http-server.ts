@@ -1,8 +1,8 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import { LIMITS } from '@yacht-delivery/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { IncomingMessage } from 'node:http';
 import { MINUTE_MS, type Clock } from '../time.ts';
 import { limitDrainDuration } from './drain.ts';
@@ -34,6 +34,16 @@ function addJsonParser(app: FastifyInstance): void {
       else void parseJson(request, body, done);
     },
   );
+}
+
+/** Not @fastify/helmet, which constructs this middleware again for every request. */
+function addSecurityHeaders(app: FastifyInstance): void {
+  const setHeaders = helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    setHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined));
+  });
 }
 
 function addResponseHeaders(app: FastifyInstance, clock: Clock): void {
@@ -95,13 +105,11 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
     throw new HttpError('not_found', 'No route matches this method and path');
   });
   addJsonParser(app);
+  addSecurityHeaders(app);
   addResponseHeaders(app, options.clock);
   addRequestLog(app);
   limitDrainDuration(app);
 
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
-  });
   await app.register(rateLimit, { global: false });
   await app.register(websocket, {
     options: SOCKET_OPTIONS,

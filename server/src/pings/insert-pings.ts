@@ -8,6 +8,7 @@ import type { Pool } from 'pg';
 import { createUnauthenticatedError } from '../auth/authorize.ts';
 import type { PrincipalOf } from '../auth/principal.ts';
 import { createNotFoundError } from '../http/http-error.ts';
+import { SQL_TIMESTAMP_FORMAT } from '../time.ts';
 
 /**
  * Checks the session and access, then inserts the pings that lie inside a trip, in one round trip.
@@ -48,20 +49,13 @@ const INSERT_PINGS_SQL = `
         (select max(recorded_at) from location_pings where delivery_id = $3), '-infinity')
     order by inserted.recorded_at desc limit 1
   )
-  select delivery.state as "deliveryState", delivery.seller_id as "sellerId",
+  select state as "deliveryState",
     array(select id from ping where not is_inside_trip) as "outsideTripIds",
-    latest.trip_id as "tripId", latest.id, latest.lat, latest.lng,
-    latest.accuracy_m as "accuracyM", latest.recorded_at as "recordedAt"
-  from session left join delivery on true left join latest on true`;
-
-interface ResultRow extends Omit<LocationPing, 'deliveryId'> {
-  /** Null when the driver has no access to the delivery. */
-  deliveryState: DeliveryState | null;
-  sellerId: string;
-  outsideTripIds: string[];
-  /** Null, like the ping's own fields, unless the batch holds the open trip's newest ping. */
-  tripId: string | null;
-}
+    (select json_build_object('tripId', trip_id, 'sellerId', seller_id, 'ping', json_build_object(
+      'id', id, 'deliveryId', delivery_id, 'lat', lat, 'lng', lng, 'accuracyM', accuracy_m,
+      'recordedAt', to_char(recorded_at at time zone 'UTC', '${SQL_TIMESTAMP_FORMAT}')
+    )) from latest) as "latestPing"
+  from session left join delivery on true`;
 
 export interface LatestPing {
   tripId: string;
@@ -72,20 +66,28 @@ export interface LatestPing {
 interface InsertResult {
   deliveryState: DeliveryState;
   outsideTripIds: string[];
-  latestPing: LatestPing | undefined;
+  /** Null unless the batch holds the open trip's newest ping. */
+  latestPing: LatestPing | null;
 }
 
-/** One array per column, which PostgreSQL parses in a fraction of the time that JSON takes. */
-function toColumns(pings: PingUpload[]) {
-  return [
+/** `deliveryState` is null when the driver has no access to the delivery. */
+type ResultRow = InsertResult | { deliveryState: null };
+
+/**
+ * One array literal per column, which PostgreSQL parses in a fraction of the time that JSON takes.
+ * Validated UUIDs and numbers need none of the escaping that pg would apply to each element.
+ */
+function toArrayLiterals(pings: PingUpload[]): string[] {
+  const columns = [
     pings.map((ping) => ping.id),
     pings.map((ping) => ping.lat),
     pings.map((ping) => ping.lng),
     pings.map((ping) => ping.accuracyM),
-    pings.map((ping) => ping.speedMps),
+    pings.map((ping) => ping.speedMps ?? 'null'),
     // Epoch times, since PostgreSQL cannot parse every ISO 8601 year and offset.
     pings.map((ping) => Date.parse(ping.recordedAt)),
   ];
+  return columns.map((values) => `{${values.join()}}`);
 }
 
 /** Uses pg directly because Kysely cannot name a statement, and planning this one is costly. */
@@ -98,11 +100,10 @@ export async function insertPings(
   const { rows } = await pool.query<ResultRow>({
     name: 'insert-pings',
     text: INSERT_PINGS_SQL,
-    values: [driver.credentialId, driver.id, deliveryId, ...toColumns(pings)],
+    values: [driver.credentialId, driver.id, deliveryId, ...toArrayLiterals(pings)],
   });
-  if (!rows[0]) throw createUnauthenticatedError();
-  const { deliveryState, sellerId, outsideTripIds, tripId, ...ping } = rows[0];
-  if (!deliveryState) throw createNotFoundError('Delivery', deliveryId);
-  const latestPing = tripId ? { tripId, sellerId, ping: { ...ping, deliveryId } } : undefined;
-  return { deliveryState, outsideTripIds, latestPing };
+  const [result] = rows;
+  if (!result) throw createUnauthenticatedError();
+  if (!result.deliveryState) throw createNotFoundError('Delivery', deliveryId);
+  return result;
 }

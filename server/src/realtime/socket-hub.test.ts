@@ -28,7 +28,7 @@ function createSubscribedHub() {
     };
     hub.dispatch({ kind: 'ping', ping, tripId: 'trip', sellerId: 'seller' });
   };
-  return { hub, socket, dispatchPing };
+  return { hub, connection, socket, dispatchPing };
 }
 
 test('drops a ping that arrives after a newer one', () => {
@@ -54,10 +54,10 @@ test('terminates a socket with a full send buffer', () => {
 });
 
 test('terminates a socket that misses a protocol ping', () => {
-  const { hub, socket } = createSubscribedHub();
-  hub.closeStaleConnections();
+  const { hub, connection, socket } = createSubscribedHub();
+  hub.closeIfStale(connection);
   expect(socket.terminate).not.toHaveBeenCalled();
-  hub.closeStaleConnections();
+  hub.closeIfStale(connection);
   expect(socket.terminate).toHaveBeenCalledOnce();
 });
 

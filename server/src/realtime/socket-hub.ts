@@ -54,11 +54,9 @@ export class SocketHub {
     if (subscribers?.size === 0) this.#subscribers.delete(topic);
   }
 
-  closeStaleConnections(): void {
-    for (const connection of this.#connections) {
-      connection.closeIfExpired(this.#clock.now());
-      connection.checkLiveness();
-    }
+  closeIfStale(connection: SocketConnection): void {
+    connection.closeIfExpired(this.#clock.now());
+    connection.checkLiveness();
   }
 
   dispatch(event: RealtimeEvent): void {
