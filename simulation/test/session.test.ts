@@ -51,6 +51,24 @@ describe('a refused refresh', () => {
     expect(device.location.isStarted()).toBe(false);
   });
 
+  test('leads to Sign-in after a kill that follows the end of tracking', async ({
+    harness,
+    phone,
+    device,
+  }) => {
+    phone.setWriteInterceptor(async (key, write) => {
+      await write();
+      if (key.endsWith('/localTrip')) phone.killApp();
+    });
+    await harness.runNetwork();
+    phone.setWriteInterceptor(null);
+    device.network.setAirplaneMode(true);
+
+    await phone.restartApp();
+
+    expect(phone.session.status).toBe('signedOut');
+  });
+
   test('leads to Sign-in with the count of unsent items', async ({ harness, phone }) => {
     await harness.runNetwork();
 

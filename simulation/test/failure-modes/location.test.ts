@@ -101,3 +101,15 @@ test('the location task uploads a ping with no screen mounted', async ({
 
   expect(await delivery.listPings()).toMatchObject([ROAD_POSITION]);
 });
+
+test('a start reads a permission that changed while the app was open', async ({
+  phone,
+  device,
+  delivery,
+}) => {
+  device.location.foregroundPermission.setStatus('denied');
+
+  await phone.account.startTrip(delivery.id);
+
+  expect(phone.getTracking().locationStatus).toBe('denied');
+});

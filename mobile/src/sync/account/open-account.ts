@@ -61,7 +61,7 @@ function createAccount(
       deliveries,
       outbox,
       serverClock,
-      getPermission: () => permissions.state.get().location,
+      readPermission: () => permissions.refresh().then(() => permissions.state.get().location),
       discardDraft: handover.discardDraft,
       createUuid,
       reportError,

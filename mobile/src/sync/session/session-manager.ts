@@ -73,8 +73,9 @@ export function createSessionManager({ httpClient, loadSettings, ...shared }: Se
     const hasLocalWork = unsentCount > 0 || current.account.drafts.get().size > 0;
     // The refusal can have another cause, so local work is never erased on a guess.
     if (current === accountInDeletion && !hasLocalWork) return signOut();
-    await closeAccount();
+    // The record comes first, so that a kill cannot leave the driver signed in and not tracked.
     await record.publish({ ...sessionRecord, status: 'expired', unsentCount }).catch(reportError);
+    await closeAccount();
     publishSignedOut();
   }
 

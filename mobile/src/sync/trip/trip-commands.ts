@@ -25,7 +25,8 @@ interface TripCommandDependencies {
   deliveries: Store<DeliveryViews>;
   outbox: Outbox;
   serverClock: ServerClock;
-  getPermission: () => LocationPermission;
+  /** Asks the system, because a permission can change while the app stays in the foreground. */
+  readPermission: () => Promise<LocationPermission>;
   discardDraft: (deliveryId: string) => Promise<void>;
   createUuid: () => string;
   reportError: (error: unknown) => void;
@@ -70,7 +71,7 @@ export function createTripCommands(dependencies: TripCommandDependencies) {
 
     const tripId = dependencies.createUuid();
     const startedAt = serverClock.getTimestamp();
-    const locationStatus = getLocationStatus(dependencies.getPermission(), null, 0);
+    const locationStatus = getLocationStatus(await dependencies.readPermission(), null, 0);
     // The item is the commit. A local trip without one is discarded by the tracker.
     await outbox.runPriorityWrite(() => localTrip.publish({ tripId, deliveryId, lastPing: null }));
     const body = { id: tripId, deliveryId, startedAt, locationStatus };
