@@ -59,6 +59,7 @@ export function createSynchronizer(dependencies: SynchronizerDependencies) {
 
   const fetchSnapshot = coalesceCalls(async (): Promise<ApiResult<null>> => {
     const beforeRequest = snapshotCache.deliveries.get().values();
+    const linksBeforeRequest = snapshotCache.links.get();
     const result = await sendRequest(routes.getSnapshot, {}, TIMEOUTS.largeBodyMs);
     if (result.outcome !== 'accepted') {
       if (loadStatus.get() === 'loading') loadStatus.set('failed');
@@ -66,7 +67,14 @@ export function createSynchronizer(dependencies: SynchronizerDependencies) {
     }
     const endedAt = dependencies.getTimestamp();
     await snapshotCache.endUnlistedTrips(result.data, beforeRequest, endedAt).catch(reportError);
-    await snapshotCache.storeSnapshot(result.data, retainedIds.get()).catch(reportError);
+    // A link that the driver changed during the request is newer than the snapshot. That change
+    // has queued another fetch.
+    const cachedLinks = snapshotCache.links.get();
+    const links =
+      cachedLinks && cachedLinks !== linksBeforeRequest ? cachedLinks : result.data.links;
+    await snapshotCache
+      .storeSnapshot({ ...result.data, links }, retainedIds.get())
+      .catch(reportError);
     const deliveryIds = new Set(snapshotCache.deliveries.get().keys());
     await messageCache.retainThreads(deliveryIds).catch(reportError);
     return ACCEPTED;
